@@ -1,0 +1,112 @@
+import boundaries from 'eslint-plugin-boundaries';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import ts from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/testing/**', 'tests/**'];
+const configs = ['**/*.config.ts', '**/*.{js,cjs,mjs}'];
+
+/** Imports run one way. The more specific folder comes first. */
+const layers = {
+  routes: { folder: 'apps/mobile/app', imports: ['features'] },
+  features: {
+    folder: 'apps/mobile/src/features',
+    imports: ['ui', 'platform', 'locales', 'client', 'core'],
+  },
+  ui: { folder: 'apps/mobile/src/ui', imports: ['platform'] },
+  platform: { folder: 'apps/mobile/src/platform', imports: ['client', 'core'] },
+  locales: { folder: 'apps/mobile/src/locales', imports: [] },
+  server: { folder: 'apps/server', imports: ['core'] },
+  desk: { folder: 'apps/desk', imports: ['core'] },
+  client: { folder: 'packages/client', imports: ['core'] },
+  core: { folder: 'packages/core', imports: [] },
+};
+
+const deviceModules = [
+  'expo-*',
+  '!expo-router',
+  '!expo-status-bar',
+  '@maplibre/*',
+  'maplibre-gl',
+  '@react-native-community/*',
+  'react-native-compressor',
+];
+
+const banImports = (group, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+});
+
+export default defineConfig(
+  {
+    ignores: ['**/dist/', '**/.cache/', '**/.expo/', '**/*.generated.*', 'test-results/'],
+  },
+  {
+    files: ['**/*.{ts,tsx,js,cjs,mjs}'],
+    extends: [ts.configs.recommended],
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    // Metro, Babel and jest load CommonJS, and a jest mock's factory cannot import.
+    files: ['apps/mobile/**/*.{js,cjs}', 'tests/native/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...tests, ...configs],
+    extends: [ts.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { boundaries },
+    settings: {
+      'import/resolver': { typescript: true },
+      'boundaries/elements': Object.entries(layers).map(([type, { folder }]) => ({
+        type,
+        pattern: folder,
+      })),
+    },
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      'boundaries/dependencies': [
+        'error',
+        {
+          default: 'disallow',
+          policies: Object.entries(layers).map(([type, { imports }]) => ({
+            from: { element: { type } },
+            allow: { to: { element: { type: [type, ...imports] } } },
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['apps/{mobile,desk}/**/*.{ts,tsx}'],
+    ignores: tests,
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['packages/**/*.ts'],
+    ignores: tests,
+    rules: {
+      ...banImports(['react', 'react-*', 'expo', 'expo-*', 'node:*'], 'Go through a port.'),
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Time is an argument or a port.' },
+        { object: 'Math', property: 'random', message: 'Chance is a port.' },
+      ],
+    },
+  },
+  {
+    files: ['apps/mobile/{app,src/features,src/ui}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: banImports(deviceModules, 'Only platform/ imports device modules.'),
+  },
+);

@@ -1,0 +1,55 @@
+import { dayBounds, type LocalDate } from './company-time.ts';
+import { MINUTE_MS } from './limits.ts';
+import type { Order } from './wire/order.ts';
+import type { PaidMethod } from './wire/payment.ts';
+import type { DailyFigures } from './wire/technician-api.ts';
+
+export interface CashUp<T extends Order> extends DailyFigures {
+  /** The orders behind the sales. */
+  settled: T[];
+  /** Earlier or same-day unpaid bills that were collected on this day. */
+  collected_later: T[];
+  /** Money taken on this day, at the door or later. */
+  collected_cents: Record<PaidMethod, number>;
+}
+
+/** One technician's day. The first figures equal the database's DailyStat view. */
+export function cashUp<T extends Order>(
+  orders: readonly T[],
+  date: LocalDate,
+  timeZone: string,
+): CashUp<T> {
+  const { from, to } = dayBounds(date, timeZone);
+  const isThatDay = (at: string | null): boolean =>
+    at !== null && Date.parse(at) >= from && Date.parse(at) < to;
+  const settled = orders.filter((order) => isThatDay(order.settled_at));
+  const collected_later = orders.filter((order) => isThatDay(order.collected_at));
+
+  const collected_cents = { cash: 0, transfer: 0, card: 0 };
+  for (const { payment_method, total_cents } of settled) {
+    if (payment_method && payment_method !== 'unpaid') {
+      collected_cents[payment_method] += total_cents ?? 0;
+    }
+  }
+  for (const { collected_method, total_cents } of collected_later) {
+    if (collected_method) collected_cents[collected_method] += total_cents ?? 0;
+  }
+
+  // A settlement that dispatch applied may have no acceptance to count from.
+  const durations = settled.flatMap(({ accepted_at, settled_at }) =>
+    accepted_at && settled_at ? [Date.parse(settled_at) - Date.parse(accepted_at)] : [],
+  );
+  return {
+    date,
+    completed_count: settled.length,
+    sales_cents: sum(settled.map((order) => order.total_cents ?? 0)),
+    avg_minutes: durations.length ? Math.round(sum(durations) / durations.length / MINUTE_MS) : 0,
+    settled,
+    collected_later,
+    collected_cents,
+  };
+}
+
+function sum(values: readonly number[]): number {
+  return values.reduce((total, value) => total + value, 0);
+}

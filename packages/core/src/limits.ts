@@ -1,0 +1,30 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** The product's numbers. Text lengths count code points. */
+export const limits = {
+  notes: 500,
+  reason: 500,
+  itemDescription: 200,
+  items: 50,
+  quantity: 999,
+  quantityDecimals: 3,
+  unitPriceCents: 10_000_000,
+  photos: 9,
+  stagedPhotos: 50,
+  photoLongSide: 1600,
+  photoBytes: 1_000_000,
+  signaturePoints: 10_000,
+  passwordMin: 8,
+  passwordMax: 256,
+  search: 100,
+  estimateAheadMs: 7 * DAY_MS,
+  doneListedMs: 30 * DAY_MS,
+  /** Past the longest month, so that the phone can add up all of it. */
+  billKeptMs: 32 * DAY_MS,
+  pingBatch: 500,
+  pingAccuracyM: 200,
+  pingAheadMs: 2 * MINUTE_MS,
+} as const;

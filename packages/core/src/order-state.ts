@@ -1,0 +1,58 @@
+import { limits } from './limits.ts';
+import type { Order } from './wire/order.ts';
+
+export type Tab = 'pending' | 'active' | 'done';
+
+type Progress = Pick<Order, 'status' | 'settled_at' | 'cancelled_at'>;
+type Payment = Pick<Order, 'payment_method' | 'total_cents' | 'collected_at'>;
+
+/** A technician is busy while any of their orders is unfinished. */
+export function isUnfinished({ status }: Pick<Order, 'status'>): boolean {
+  return status === 'accepted' || status === 'in_progress';
+}
+
+/** Billed, and the customer still owes it. */
+export function isOutstanding(order: Payment): boolean {
+  return order.payment_method === 'unpaid' && order.collected_at === null && !!order.total_cents;
+}
+
+function endedAt(order: Progress): number {
+  return Date.parse(order.settled_at ?? order.cancelled_at ?? '');
+}
+
+export function tabOf(order: Progress, now: number): Tab | null {
+  if (order.status === 'assigned') return 'pending';
+  if (isUnfinished(order)) return 'active';
+  if (order.status === 'declined') return null;
+  return now - endedAt(order) <= limits.doneListedMs ? 'done' : null;
+}
+
+/** Until when the phone holds an order: while a tab lists it, or the cash-up needs its bill. */
+export function keptUntil(order: Progress & Payment): number {
+  if (order.status === 'declined') return 0;
+  if (order.status === 'cancelled') return endedAt(order) + limits.doneListedMs;
+  if (order.status !== 'settled' || isOutstanding(order)) return Infinity;
+  return (order.collected_at ? Date.parse(order.collected_at) : endedAt(order)) + limits.billKeptMs;
+}
+
+/** Pending and Active put the earliest appointment first, Done the latest. */
+export function byTab<T extends Order>(orders: Iterable<T>, now: number): Record<Tab, T[]> {
+  const tabs: Record<Tab, T[]> = { pending: [], active: [], done: [] };
+  for (const order of orders) {
+    const tab = tabOf(order, now);
+    if (tab) tabs[tab].push(order);
+  }
+  // Times on the wire are UTC with a fixed width, so they sort as text.
+  const earliestFirst = (a: T, b: T): number =>
+    (
+      a.appointment_at === b.appointment_at
+        ? a.number < b.number
+        : a.appointment_at < b.appointment_at
+    )
+      ? -1
+      : 1;
+  tabs.pending.sort(earliestFirst);
+  tabs.active.sort(earliestFirst);
+  tabs.done.sort((a, b) => earliestFirst(b, a));
+  return tabs;
+}
