@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 interface Program {
   /** The environment variable that names it outright. */
   setting: string;
-  candidates(): string[];
+  candidates: () => string[];
   /** Commands that install it, each tried only where its first word is on the PATH. */
   installers: string[][][];
   advice: string;
