@@ -1,0 +1,4 @@
+// The system starts the location task with no screen mounted, so nothing it needs is under a route.
+import './src/platform/start-up.ts';
+import './src/features/boot.ts';
+import 'expo-router/entry';
