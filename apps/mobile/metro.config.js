@@ -1,4 +1,6 @@
+const { createReadStream } = require('node:fs');
 const { getDefaultConfig } = require('expo/metro-config');
+const { maplibreFiles } = require('./plugins/maplibre-files');
 
 const config = getDefaultConfig(__dirname);
 
@@ -16,6 +18,14 @@ config.resolver.resolveRequest = (context, name, platform) => {
   // Given the extension, Metro takes that very file and never looks for its .web twin.
   const ours = name.startsWith('.') && !from.includes('/node_modules/');
   return context.resolveRequest(context, ours ? name.replace(/\.tsx?$/, '') : name, platform);
+};
+
+// The web build copies these files. The development server reads them where they are.
+config.server.enhanceMiddleware = (metro) => (request, response, next) => {
+  const file = maplibreFiles[request.url.split('?')[0]];
+  if (!file) return metro(request, response, next);
+  response.setHeader('content-type', file.endsWith('.css') ? 'text/css' : 'text/javascript');
+  createReadStream(file).pipe(response);
 };
 
 module.exports = config;

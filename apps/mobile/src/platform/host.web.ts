@@ -1,0 +1,15 @@
+import { onBrowserAccessChange } from './ports/browser-position.ts';
+
+export const defaultServer = process.env.EXPO_PUBLIC_SERVER_URL || window.location.origin;
+
+export function onWake(listener: () => void): void {
+  document.addEventListener('visibilitychange', () => {
+    if (!document.hidden) listener();
+  });
+  window.addEventListener('online', listener);
+  // A site's permissions change while the page stays in front.
+  onBrowserAccessChange(listener);
+}
+
+/** A page on https may not call plain http. */
+export const plainHttpAllowed = window.location.protocol === 'http:';

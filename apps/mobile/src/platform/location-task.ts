@@ -1,0 +1,17 @@
+import type { LocationObject } from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+import { phone } from './phone.ts';
+import { noteGoogleFixes } from './ports/android-source.ts';
+import { fireOverdueTimers } from './ports/clock.ts';
+import { toFix } from './ports/fix.ts';
+import { LOCATION_TASK } from './ports/location.ts';
+
+// The system may launch the app for this alone, and keeps it awake until the promise settles.
+defineTask<{ locations?: LocationObject[] } | null>(LOCATION_TASK, async ({ data }) => {
+  // An error, such as iOS's "location unknown", comes with no fix and is still a chance to send.
+  const fixes = (data?.locations ?? []).map(toFix);
+  noteGoogleFixes(fixes);
+  fireOverdueTimers();
+  await phone.ready;
+  await phone.receiveFixes(fixes);
+});

@@ -1,0 +1,34 @@
+import { Camera, GeoJSONSource, Layer, Map } from '@maplibre/maplibre-react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CanvasProps } from './canvas-props.ts';
+import { layers, SOURCE } from './scene.ts';
+
+/** It takes no gestures, so a thumb on it scrolls the screen. */
+export function Canvas({ base, view, drawn, colors, onBaseFailed }: CanvasProps): ReactElement {
+  return (
+    <Map
+      style={StyleSheet.absoluteFill}
+      mapStyle={base}
+      // A surface view would show through sheets and rounded corners.
+      androidView="texture"
+      dragPan={false}
+      touchZoom={false}
+      doubleTapZoom={false}
+      doubleTapHoldZoom={false}
+      touchRotate={false}
+      touchPitch={false}
+      compass={false}
+      logo={false}
+      attribution={typeof base === 'string'}
+      onDidFailLoadingMap={onBaseFailed}
+    >
+      <Camera initialViewState={view} {...view} duration={0} />
+      <GeoJSONSource id={SOURCE} data={drawn}>
+        {layers(colors).map((layer) => (
+          <Layer key={layer.id} {...(layer as ComponentProps<typeof Layer>)} />
+        ))}
+      </GeoJSONSource>
+    </Map>
+  );
+}

@@ -1,0 +1,59 @@
+import type * as MapLibre from 'maplibre-gl';
+import { use, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import type { CanvasProps } from './canvas-props.ts';
+import { layers, SOURCE } from './scene.ts';
+
+// Served as published, since the library finds its worker beside its own address.
+const FOLDER = '/maplibre';
+
+const stylesheet = document.createElement('link');
+stylesheet.rel = 'stylesheet';
+stylesheet.href = `${FOLDER}/maplibre-gl.css`;
+document.head.append(stylesheet);
+
+const library = import(/* @metro-ignore */ `${FOLDER}/maplibre-gl.mjs`) as Promise<typeof MapLibre>;
+
+/** It takes no gestures, so a thumb on it scrolls the screen. */
+export function Canvas({ base, view, drawn, colors, onBaseFailed }: CanvasProps): ReactElement {
+  const { Map } = use(library);
+  const container = useRef<HTMLDivElement>(null);
+  const shown = useRef<MapLibre.Map>(null);
+
+  const draw = useEffectEvent(() => {
+    const map = shown.current;
+    if (!map) return;
+    const source = map.getSource<MapLibre.GeoJSONSource>(SOURCE);
+    if (source) void source.setData(drawn);
+    else map.addSource(SOURCE, { type: 'geojson', data: drawn });
+    for (const layer of layers(colors)) {
+      if (map.getLayer(layer.id)) map.removeLayer(layer.id);
+      map.addLayer(layer);
+    }
+    map.jumpTo(view);
+  });
+  const fail = useEffectEvent(onBaseFailed);
+
+  useEffect(() => {
+    if (!container.current) return;
+    const map = new Map({
+      container: container.current,
+      style: base,
+      interactive: false,
+      attributionControl: typeof base === 'string' && {},
+    });
+    map.once('style.load', () => {
+      shown.current = map;
+      draw();
+    });
+    // A style can come from the browser's cache while its tiles cannot.
+    map.on('error', () => fail());
+    return () => {
+      shown.current = null;
+      map.remove();
+    };
+  }, [Map, base]);
+
+  useEffect(() => draw(), [drawn, view, colors]);
+
+  return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
+}

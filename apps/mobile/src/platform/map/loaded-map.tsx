@@ -1,0 +1,45 @@
+import { outlineStyle } from '@field-repair/core/places/outline';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, Text, useColorScheme } from 'react-native';
+import { Canvas } from './canvas.tsx';
+import type { MapProps } from './map-props.ts';
+import { features, LABEL, placeLabels, viewOf, type Size } from './scene.ts';
+
+export function LoadedMap({ size, ...map }: MapProps & { size: Size }): ReactElement | null {
+  const dark = useColorScheme() === 'dark';
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const styleUrl = map.styleUrl === failedUrl ? null : map.styleUrl;
+  const base = useMemo(() => styleUrl ?? outlineStyle({ dark }), [styleUrl, dark]);
+  const view = viewOf(map, size, styleUrl === null);
+  if (!view) return null;
+
+  return (
+    <>
+      <Canvas
+        base={base}
+        view={view}
+        drawn={features(map)}
+        colors={map.colors}
+        onBaseFailed={() => setFailedUrl(map.styleUrl)}
+      />
+      {styleUrl === null &&
+        placeLabels(map, size, view).map(({ name, left, top }) => (
+          <Text
+            key={`${left} ${top}`}
+            aria-hidden
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.label, dark && styles.onDark, { left, top }]}
+          >
+            {name}
+          </Text>
+        ))}
+    </>
+  );
+}
+
+// These belong to the outline's own palette, like the lettering printed on a paper map.
+const styles = StyleSheet.create({
+  label: { ...LABEL, position: 'absolute', fontSize: 12, textAlign: 'center', color: '#5C574C' },
+  onDark: { color: '#ADABA4' },
+});

@@ -1,0 +1,118 @@
+import type { Cancel, Fix } from '@field-repair/client';
+import Geolocation from '@react-native-community/geolocation';
+import { addNetworkStateListener } from 'expo-network';
+import { clock, fireOverdueTimers, within } from './clock.ts';
+import { FIX_INTERVAL_MS, toFreshFix, type Position } from './fix.ts';
+
+/*
+ * Android's own LocationManager, for the phones on which expo-location stays silent: those with no
+ * Google services, and those that have them but cannot reach Google.
+ *
+ * The library watches one provider only. That is the network's, which works indoors and costs
+ * little. Satellites are asked, one fix after another, only while nothing else gives a good one.
+ * Every step follows from a native callback, since timers stand still in the background.
+ */
+
+const GOOD_ACCURACY_M = 100;
+const QUIET_MS = 2 * FIX_INTERVAL_MS;
+/** The watch reports every second. Passing on one fix in ten keeps the pings within a minute. */
+const SPACING_MS = 10_000;
+
+let googleFixAt = -Infinity;
+
+/** While expo-location gives good fixes, this source keeps quiet. */
+export function noteGoogleFixes(fixes: Fix[]): void {
+  if (fixes.some(isGood)) googleFixAt = clock.now();
+}
+
+function isGood(fix: Fix): boolean {
+  return fix.accuracy_m <= GOOD_ACCURACY_M;
+}
+
+/** By the wall clock, since the monotonic one stops while the phone sleeps. */
+function isRecent(at: number, ms: number): boolean {
+  return Math.abs(clock.now() - at) < ms;
+}
+
+function configure(): void {
+  Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'android' });
+}
+
+const TIMED_OUT = 3;
+
+type Answer = Fix | 'timed_out' | 'unavailable';
+
+function ask(provider: 'satellites' | 'network'): Promise<Answer> {
+  configure();
+  return new Promise((resolve) => {
+    Geolocation.getCurrentPosition(
+      (position) => resolve(toFreshFix(position)),
+      ({ code }) => resolve(code === TIMED_OUT ? 'timed_out' : 'unavailable'),
+      { enableHighAccuracy: provider === 'satellites', maximumAge: 0, timeout: FIX_INTERVAL_MS },
+    );
+  });
+}
+
+/** One request to each provider. Without permission the library never calls back. */
+export function askAndroid(): Promise<Fix | null>[] {
+  return (['satellites', 'network'] as const).map(async (provider) => {
+    const answer = await within(FIX_INTERVAL_MS, ask(provider));
+    return typeof answer === 'string' ? null : answer;
+  });
+}
+
+export function watchAndroid(onFix: (fix: Fix) => void): Cancel {
+  let running = true;
+  let askingSatellites = false;
+  let networkFixAt = -Infinity;
+  const passedOn = { good: -Infinity, poor: -Infinity };
+
+  const passOn = (fix: Fix): void => {
+    fireOverdueTimers();
+    // Spaced apart, so that a poor fix never crowds out a good one.
+    const kind = isGood(fix) ? 'good' : 'poor';
+    if (!running || isRecent(googleFixAt, QUIET_MS) || isRecent(passedOn[kind], SPACING_MS)) return;
+    if (kind === 'poor' && isRecent(passedOn.good, QUIET_MS)) return;
+    passedOn[kind] = clock.now();
+    onFix(fix);
+  };
+
+  const askSatellites = async (): Promise<void> => {
+    if (askingSatellites) return;
+    askingSatellites = true;
+    while (running && !isRecent(networkFixAt, QUIET_MS) && !isRecent(googleFixAt, QUIET_MS)) {
+      const answer = await ask('satellites');
+      if (answer === 'unavailable') break;
+      if (answer === 'timed_out') fireOverdueTimers();
+      else passOn(answer);
+    }
+    askingSatellites = false;
+  };
+
+  const onNetworkFix = (position: Position): void => {
+    const fix = toFreshFix(position);
+    if (isGood(fix)) networkFixAt = clock.now();
+    passOn(fix);
+    void askSatellites();
+  };
+
+  configure();
+  const watch = Geolocation.watchPosition(onNetworkFix, () => void askSatellites(), {
+    enableHighAccuracy: false,
+    distanceFilter: 0,
+  });
+  // The network's provider falls silent without a connection, and says nothing of it.
+  const connection = addNetworkStateListener(({ isConnected }) => {
+    if (!isConnected) networkFixAt = -Infinity;
+    void askSatellites();
+  });
+  const check = setInterval(() => void askSatellites(), QUIET_MS);
+  void askSatellites();
+
+  return () => {
+    running = false;
+    clearInterval(check);
+    connection.remove();
+    Geolocation.clearWatch(watch);
+  };
+}

@@ -1,0 +1,56 @@
+import type { Fix, Location } from '@field-repair/client';
+import { reportError } from '../report-error.ts';
+import { askBrowser, browserAccess } from './browser-position.ts';
+import { toFreshFix } from './fix.ts';
+
+interface BatteryNavigator {
+  getBattery?: () => Promise<{ level: number }>;
+}
+
+let deliver: ((fixes: Fix[]) => Promise<void>) | null = null;
+let watch: number | null = null;
+
+function stopWatch(): void {
+  if (watch !== null) navigator.geolocation.clearWatch(watch);
+  watch = null;
+}
+
+function restartWatch(): void {
+  stopWatch();
+  if (!deliver) return;
+  watch = navigator.geolocation.watchPosition(
+    (position) => void deliver?.([toFreshFix(position)]).catch(reportError),
+    null,
+    { enableHighAccuracy: true, maximumAge: 0 },
+  );
+}
+
+export const location: Location = {
+  access: browserAccess,
+
+  async start(onFixes) {
+    deliver = onFixes;
+    // Watching without the permission would prompt for it.
+    if ((await browserAccess()) === 'foreground') restartWatch();
+  },
+
+  stop() {
+    deliver = null;
+    stopWatch();
+    return Promise.resolve();
+  },
+
+  async currentFix() {
+    if ((await browserAccess()) !== 'foreground') return null;
+    // Beside a watch, Chromium holds the request back until the position changes.
+    stopWatch();
+    const fix = await askBrowser();
+    restartWatch();
+    return fix;
+  },
+
+  async batteryPct() {
+    const battery = await (navigator as BatteryNavigator).getBattery?.().catch(() => null);
+    return battery ? Math.round(battery.level * 100) : null;
+  },
+};

@@ -1,0 +1,3 @@
+import { preferencesOver } from './preference-store.ts';
+
+export const preferences = preferencesOver(() => localStorage);
