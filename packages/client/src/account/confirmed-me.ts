@@ -1,0 +1,25 @@
+import type { Me, Technician } from '@field-repair/core';
+import type { Edit } from '../stored/edit.ts';
+import { ONLY } from '../stored/tables.ts';
+
+/** An older version never wins. A change of duty joins today's history. */
+export function confirmTechnician(edit: Edit, technician: Technician): void {
+  const me = edit.data.me.get(ONLY);
+  if (!me || me.technician.version >= technician.version) return;
+  const { on_duty, duty_changed_at: at } = technician;
+  const change = at && ({ on_duty, at, source: 'technician' } as const);
+  const duty_today = change ? [...me.duty_today, change] : me.duty_today;
+  edit.put('me', ONLY, { ...me, technician, duty_today });
+}
+
+export function confirmMe(edit: Edit, fetched: Me): void {
+  const held = edit.data.me.get(ONLY);
+  if (!held) return;
+  const stale =
+    held.store_epoch === fetched.store_epoch &&
+    held.technician.version > fetched.technician.version;
+  const me = stale
+    ? { ...fetched, technician: held.technician, duty_today: held.duty_today }
+    : fetched;
+  if (JSON.stringify(me) !== JSON.stringify(held)) edit.put('me', ONLY, me);
+}

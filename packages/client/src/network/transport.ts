@@ -1,0 +1,102 @@
+import { API_PATH, SECOND_MS, SERVER_TIME_HEADER } from '@field-repair/core';
+import type * as z from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { HttpReply, HttpRequest, Ports } from '../ports.ts';
+import { readReply, UNREACHABLE, type Reply } from './reply.ts';
+import { openServerClock, type ServerClock } from './server-clock.ts';
+import { singleFlight } from './single-flight.ts';
+
+export const TIMEOUT_MS = 15 * SECOND_MS;
+
+export interface Call<T> {
+  method: HttpRequest['method'];
+  /** Under the API's path. */
+  path: string;
+  headers?: Record<string, string>;
+  body?: unknown;
+  photo?: { path: string; onProgress: (fraction: number) => void };
+  reply: z.ZodType<T>;
+}
+
+/** One server, as reached over a network that may lie. */
+export interface Transport {
+  server: string;
+  clock: ServerClock;
+  /** Whether the latest request got an answer from the server itself. */
+  connection: StoreApi<{ reachable: boolean }>;
+  call<T>(call: Call<T>): Promise<Reply<T>>;
+  /** Asks the time unless it is fresh. False when the server does not answer. */
+  confirmClock(): Promise<boolean>;
+}
+
+type Send = (signal: AbortSignal, onProgress: () => void) => Promise<HttpReply>;
+
+export async function openTransport(ports: Ports, server: string): Promise<Transport> {
+  const clock = await openServerClock(ports, server);
+  const connection = createStore(() => ({ reachable: true }));
+
+  /** Null after 15 s without progress, whether or not the port heeds the signal. */
+  function withTimeout(send: Send): Promise<HttpReply | null> {
+    return new Promise((resolve) => {
+      const controller = new AbortController();
+      const giveUp = (): void => {
+        controller.abort();
+        resolve(null);
+      };
+      let cancel = ports.clock.after(TIMEOUT_MS, giveUp);
+      const onProgress = (): void => {
+        cancel();
+        cancel = ports.clock.after(TIMEOUT_MS, giveUp);
+      };
+      void send(controller.signal, onProgress)
+        .then(resolve, () => resolve(null))
+        .finally(() => cancel());
+    });
+  }
+
+  async function exchange(send: Send): Promise<HttpReply | null> {
+    const learnTime = clock.startSample();
+    const reply = await withTimeout(send);
+    const serverTime = Number(reply?.header(SERVER_TIME_HEADER));
+    const reachable = serverTime > 0;
+    if (reachable) learnTime(serverTime);
+    if (reachable !== connection.getState().reachable) connection.setState({ reachable });
+    return reachable ? reply : null;
+  }
+
+  const askTime = singleFlight(() =>
+    exchange((signal) =>
+      ports.http.send({ method: 'GET', url: `${server}/healthz`, headers: {}, signal }),
+    ),
+  );
+
+  return {
+    server,
+    clock,
+    connection,
+    async confirmClock() {
+      if (!clock.isFresh()) await askTime();
+      return clock.isFresh();
+    },
+    async call({ method, path, headers = {}, body, photo, reply: schema }) {
+      const reply = await exchange((signal, onProgress) => {
+        const request = { method, url: server + API_PATH + path, headers, signal };
+        if (photo) {
+          return ports.http.upload({
+            ...request,
+            headers: { ...headers, 'content-type': 'image/jpeg' },
+            path: photo.path,
+            onProgress(fraction) {
+              onProgress();
+              photo.onProgress(fraction);
+            },
+          });
+        }
+        if (body === undefined) return ports.http.send(request);
+        const asJson = { ...headers, 'content-type': 'application/json' };
+        return ports.http.send({ ...request, headers: asJson, body: JSON.stringify(body) });
+      });
+      return reply ? readReply(reply, schema) : UNREACHABLE;
+    },
+  };
+}

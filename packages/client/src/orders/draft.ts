@@ -1,0 +1,25 @@
+import { paymentChannelSchema, paymentMethodSchema, signatureSchema } from '@field-repair/core';
+import * as z from 'zod';
+import type { StoredPhoto } from '../ports.ts';
+
+export const storedPhotoSchema: z.ZodType<StoredPhoto> = z.object({
+  id: z.string(),
+  path: z.string(),
+  width: z.number(),
+  height: z.number(),
+  bytes: z.number(),
+});
+
+/** The settlement form as it was typed, valid or not. */
+export const draftSchema = z.object({
+  lines: z.array(
+    z.object({ key: z.string(), desc: z.string(), qty: z.string(), price: z.string() }),
+  ),
+  payment_method: paymentMethodSchema.nullable(),
+  payment_channel: paymentChannelSchema.nullable(),
+  notes: z.string(),
+  photos: z.array(storedPhotoSchema),
+  signature: signatureSchema.nullable(),
+  needs_follow_up: z.boolean(),
+});
+export type Draft = z.infer<typeof draftSchema>;

@@ -1,0 +1,43 @@
+import { limits, toIso, type Step } from '@field-repair/core';
+import type { ServerClock } from '../network/server-clock.ts';
+import { timeOf, type OutboxItem } from './outbox-item.ts';
+
+/** "2 h" still means two hours from the tap. */
+function movedStep(step: Step, to: number): Step {
+  const occurred_at = toIso(to);
+  if (step.type !== 'accept' && step.type !== 'estimate') return { ...step, occurred_at };
+  const ahead = Date.parse(step.payload.estimated_done_at) - Date.parse(step.occurred_at);
+  return { ...step, occurred_at, payload: { estimated_done_at: toIso(to + ahead) } };
+}
+
+function moved(item: OutboxItem, to: number): OutboxItem {
+  if (item.kind === 'ping') return { ...item, body: { ...item.body, recorded_at: toIso(to) } };
+  if (item.kind === 'duty') return { ...item, body: { ...item.body, occurred_at: toIso(to) } };
+  return { ...item, body: movedStep(item.body, to) };
+}
+
+/**
+ * The items of a lane that need new times, because the phone's clock was set forward while it was
+ * offline. The offset learnt since then gives each its true time; the lane's order is kept.
+ */
+export function restamped(
+  lane: readonly OutboxItem[],
+  clock: Pick<ServerClock, 'now' | 'offset'>,
+): OutboxItem[] {
+  const now = clock.now();
+  const clock_offset = clock.offset();
+  const changed: OutboxItem[] = [];
+  let previous = -Infinity;
+  for (const item of lane) {
+    const stamped = timeOf(item);
+    const inFuture = stamped > now + limits.pingAheadMs;
+    const trueTime = Math.min(stamped - item.clock_offset + clock_offset, now);
+    if (inFuture || (changed.length > 0 && stamped <= previous)) {
+      previous = Math.max(inFuture ? trueTime : stamped, previous + 1);
+      changed.push({ ...moved(item, previous), clock_offset });
+    } else {
+      previous = stamped;
+    }
+  }
+  return changed;
+}

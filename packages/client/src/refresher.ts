@@ -1,0 +1,91 @@
+import {
+  byTab,
+  keptUntil,
+  meSchema,
+  ordersReplySchema,
+  ordersTag,
+  type Order,
+} from '@field-repair/core';
+import { QueryObserver, type QueryClient } from '@tanstack/query-core';
+import { confirmMe } from './account/confirmed-me.ts';
+import type { Context } from './context.ts';
+import { valueOf } from './network/reply.ts';
+import { confirmList } from './orders/confirmed-orders.ts';
+import type { Queries } from './queries.ts';
+import { NOT_SAVED } from './stored/local-data.ts';
+import { ONLY } from './stored/tables.ts';
+
+/** Each resolves with whether the phone is now up to date; retries go on after a false. */
+export interface Refresher {
+  orders: () => Promise<boolean>;
+  me: () => Promise<boolean>;
+}
+
+/** How many open orders have their history fetched ahead, to be read where there is no signal. */
+const HISTORIES_AHEAD = 20;
+
+/** Fetches what the phone must hold without being asked: its orders, technician and company. */
+export function createRefresher(
+  { api, local, clock }: Context,
+  queryClient: QueryClient,
+  queries: Queries,
+): Refresher {
+  /** A new call replaces one under way, whose answer may predate the reason for this one. */
+  function restartable(
+    name: string,
+    fetch: (signal: AbortSignal) => Promise<unknown>,
+  ): () => Promise<boolean> {
+    const observer = new QueryObserver(queryClient, {
+      queryKey: [name],
+      queryFn: async ({ signal }) => (await fetch(signal)) !== NOT_SAVED,
+      initialData: false,
+      enabled: false,
+      gcTime: Infinity,
+    });
+    // Subscribed for good, since losing its last observer would cancel the fetch.
+    const waiting: ((upToDate: boolean) => void)[] = [];
+    observer.subscribe(({ isFetching, failureCount, isError, data }) => {
+      if (isFetching && failureCount === 0) return;
+      for (const resolve of waiting.splice(0)) resolve(!isFetching && !isError && data === true);
+    });
+    return () => {
+      void observer.refetch();
+      return new Promise((resolve) => waiting.push(resolve));
+    };
+  }
+
+  async function fetchOrders(signal: AbortSignal): Promise<unknown> {
+    const asked = local.current();
+    const store_epoch = asked.listed.get(ONLY)?.store_epoch ?? '';
+    const now = clock.now();
+    const held = [...asked.order.values()].filter((order) => keptUntil(order) >= now);
+    const reply = valueOf(
+      await api.call({
+        method: 'GET',
+        path: '/orders',
+        headers: { 'if-none-match': ordersTag(store_epoch, held) },
+        reply: ordersReplySchema.optional(),
+      }),
+    );
+    const list = reply
+      ? { orders: [...reply.orders, ...reply.earlier_bills], store_epoch: reply.store_epoch }
+      : { orders: held, store_epoch };
+    return local.commit((edit) => signal.aborted || confirmList(edit, list, asked));
+  }
+
+  async function fetchMe(signal: AbortSignal): Promise<unknown> {
+    const me = valueOf(await api.call({ method: 'GET', path: '/me', reply: meSchema }));
+    return local.commit((edit) => signal.aborted || confirmMe(edit, me));
+  }
+
+  local.onChange((data, before) => {
+    if (data.order === before.order) return;
+    const isNew = ({ id }: Order): boolean => !before.order.has(id);
+    const { active, pending } = byTab([...data.order.values()].filter(isNew), clock.now());
+    for (const { id } of [...active, ...pending].slice(0, HISTORIES_AHEAD)) {
+      void queryClient.prefetchQuery(queries.history(id));
+    }
+  });
+
+  return { orders: restartable('orders', fetchOrders), me: restartable('me', fetchMe) };
+}

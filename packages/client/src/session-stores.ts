@@ -1,0 +1,40 @@
+import type { Me } from '@field-repair/core';
+import { replaceEqualDeep } from '@tanstack/query-core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { dutyStateOf, type DutyState } from './duty/duty-state.ts';
+import { ordersStateOf, type OrdersState } from './orders/order-views.ts';
+import { outboxStateOf, type OutboxState } from './outbox/outbox-state.ts';
+import type { LocalData } from './stored/local-data.ts';
+import { ONLY } from './stored/tables.ts';
+
+/** What the screens read. Each is worked out from the stored data, and only ever from that. */
+export interface SessionStores {
+  me: StoreApi<Me>;
+  orders: StoreApi<OrdersState>;
+  outbox: StoreApi<OutboxState>;
+  duty: StoreApi<DutyState>;
+}
+
+/** Parts that are equal keep their identity, so a selector redraws only for a real change. */
+function update<State extends object>(store: StoreApi<State>, part: Partial<State>): void {
+  store.setState((state) => replaceEqualDeep(state, { ...state, ...part }), true);
+}
+
+export function createSessionStores(local: LocalData, me: Me): SessionStores {
+  const first = local.current();
+  const stores: SessionStores = {
+    me: createStore(() => me),
+    orders: createStore(() => ordersStateOf(first)),
+    outbox: createStore<OutboxState>(() => ({ ...outboxStateOf(first), uploading: {} })),
+    duty: createStore<DutyState>(() => ({ ...dutyStateOf(first), access: null })),
+  };
+  local.onChange((data) => {
+    // Once signed out there is none; the screens keep the last until they are gone.
+    const current = data.me.get(ONLY);
+    if (current) update(stores.me, current);
+    stores.orders.setState((before) => ordersStateOf(data, before), true);
+    update<OutboxState>(stores.outbox, outboxStateOf(data));
+    update<DutyState>(stores.duty, dutyStateOf(data));
+  });
+  return stores;
+}

@@ -1,0 +1,143 @@
+import { API_PATH, toIso, type Me, type Tokens } from '@field-repair/core';
+import type { QueryClient } from '@tanstack/query-core';
+import * as z from 'zod';
+import type { Context } from './context.ts';
+import { queueDuty } from './duty/duty-queue.ts';
+import { createLocationSharing } from './duty/location-sharing.ts';
+import { createTrack } from './network/analytics.ts';
+import { createApi, type Refusal } from './network/api.ts';
+import { valueOf, type Reply } from './network/reply.ts';
+import type { Transport } from './network/transport.ts';
+import { noticesBetween, type Notice } from './notices.ts';
+import { createOrderActions, type OrderActions, type Saved } from './orders/order-actions.ts';
+import { dismiss } from './outbox/outbox-state.ts';
+import type { Fix, Ports } from './ports.ts';
+import { createQueries, createQueryClient, type Queries } from './queries.ts';
+import { createSessionStores, type SessionStores } from './session-stores.ts';
+import { eraseCache, type LocalData } from './stored/local-data.ts';
+import { removeUnusedPhotos } from './stored/photo-files.ts';
+import { createSync } from './sync.ts';
+
+/** All that one signed-in technician sees and does. */
+export interface Session extends SessionStores, OrderActions {
+  connection: Transport['connection'];
+  queryClient: QueryClient;
+  queries: Queries;
+  /** Server time. Estimates and everything shown as "now" count from this, never from `Date`. */
+  now(): number;
+  /** For handing a server time to the system, which schedules by the phone's own clock. */
+  toPhoneTime(serverTime: number): number;
+  setDuty(onDuty: boolean): Promise<Saved>;
+  /** Pull to refresh, and Retry. False when the server could not be reached. */
+  refresh(): Promise<boolean>;
+  /** To be called after asking for a location permission. */
+  recheckLocation(): Promise<void>;
+  /** Takes an `attention` id or an `unreadable` key. */
+  dismiss(idOrKey: string): Promise<Saved>;
+  /** Needs the network. A wrong current password is `invalid_credentials`. */
+  changePassword(current: string, next: string): Promise<Reply<unknown>>;
+  /** Where a settled order's photo is fetched, `n` from 1. Rejects when offline. */
+  photoSource(
+    orderId: string,
+    n: number,
+  ): Promise<{ url: string; headers: Record<string, string> }>;
+}
+
+/** A session, and the handles on it that only the phone uses. */
+export interface RunningSession {
+  session: Session;
+  track: Context['track'];
+  receiveFixes(fixes: Fix[]): Promise<void>;
+  /** Queues going off duty, and gives the time that the sign-out counts from. */
+  endDuty(): Promise<string>;
+  /** Stops sharing and sending at once, and erases all but unsent work. */
+  close(): Promise<void>;
+}
+
+export interface SessionStart {
+  transport: Transport;
+  local: LocalData;
+  me: Me;
+  tokens: Tokens | Pick<Tokens, 'refresh_token'>;
+  notify: (notice: Notice) => void;
+  onRefused: (refusal: Refusal) => void;
+}
+
+const SAVED = { ok: true } as const;
+
+export function startSession(ports: Ports, start: SessionStart): RunningSession {
+  const { transport, local, notify } = start;
+  const { clock } = transport;
+  const now = (): number => clock.now();
+  const stores = createSessionStores(local, start.me);
+  const api = createApi(transport, start.tokens, start.onRefused);
+  const track = createTrack(ports, stores.me.getState, now);
+  const context: Context = { ports, clock, api, local, track, notify };
+
+  const queryClient = createQueryClient(context);
+  const queries = createQueries(context, queryClient);
+  const showProgress = (id: string, fraction: number | null): void =>
+    stores.outbox.setState(({ uploading }) => ({ uploading: { ...uploading, [id]: fraction } }));
+  const sync = createSync(context, { transport, queryClient, queries, showProgress });
+  const sharing = createLocationSharing(context, stores.duty, receiveFixes);
+  removeUnusedPhotos(ports, local);
+  local.onChange((data, before) => [...noticesBetween(data, before)].forEach(notify));
+
+  async function receiveFixes(fixes: Fix[]): Promise<void> {
+    await sharing.save(fixes);
+    await sync.sendDue();
+  }
+
+  async function switchDuty(onDuty: boolean): Promise<Saved & { at?: string }> {
+    const at = await local.commit((edit) => queueDuty(edit, context, onDuty));
+    if (typeof at !== 'string') return at ?? SAVED;
+    track(onDuty ? 'duty_on' : 'duty_off');
+    return { ...SAVED, at };
+  }
+
+  const session: Session = {
+    ...stores,
+    ...createOrderActions(context),
+    connection: transport.connection,
+    queryClient,
+    queries,
+    now,
+    toPhoneTime: (serverTime) => serverTime - clock.offset(),
+    setDuty: switchDuty,
+    refresh: () => sync.wake(),
+    recheckLocation: () => sharing.recheck(),
+    dismiss: (idOrKey) =>
+      local.commit((edit) => {
+        dismiss(edit, idOrKey);
+        return SAVED;
+      }),
+    changePassword: (current_password, new_password) =>
+      api.call({
+        method: 'POST',
+        path: '/auth/password',
+        body: { current_password, new_password },
+        reply: z.unknown(),
+      }),
+    photoSource: async (orderId, n) => ({
+      url: `${transport.server}${API_PATH}/orders/${orderId}/settlement/photos/${n}`,
+      headers: { authorization: `Bearer ${valueOf(await api.accessToken())}` },
+    }),
+  };
+
+  return {
+    session,
+    track,
+    receiveFixes,
+    async endDuty() {
+      // The sign-out itself tells the server; the queued row covers an "on duty" still unsent.
+      api.close();
+      return (await switchDuty(false)).at ?? toIso(now());
+    },
+    async close() {
+      api.close();
+      sync.close();
+      const erased = local.commit(eraseCache);
+      await Promise.all([sharing.close(), erased.finally(() => local.close())]);
+    },
+  };
+}

@@ -1,0 +1,136 @@
+import type { LiveMessage, PingsReply } from '@field-repair/core';
+import type { QueryClient } from '@tanstack/query-core';
+import { confirmTechnician } from './account/confirmed-me.ts';
+import type { Context } from './context.ts';
+import { BETWEEN_ROUNDS_MS } from './network/backoff.ts';
+import { createLiveSocket } from './network/live-socket.ts';
+import type { Transport } from './network/transport.ts';
+import { confirmOrder, forgetOrder } from './orders/confirmed-orders.ts';
+import type { ShowProgress } from './outbox/photo-uploads.ts';
+import { createSender } from './outbox/sender.ts';
+import type { Cancel } from './ports.ts';
+import type { Queries } from './queries.ts';
+import { createRefresher } from './refresher.ts';
+import { NOT_SAVED } from './stored/local-data.ts';
+import { ONLY } from './stored/tables.ts';
+
+/** Keeps phone and server in step: the outbox goes up; the socket and fetches come down. */
+export interface Sync {
+  /** Starts a new round of everything. Resolves with whether the orders are up to date. */
+  wake(): Promise<boolean>;
+  /** Sends what is due and fetches what its replies hint at, with no help from timers. */
+  sendDue(): Promise<void>;
+  close(): void;
+}
+
+interface SyncParts {
+  transport: Transport;
+  queryClient: QueryClient;
+  queries: Queries;
+  showProgress: ShowProgress;
+}
+
+export function createSync(context: Context, parts: SyncParts): Sync {
+  const { ports, local, api } = context;
+  const { transport, queryClient, queries, showProgress } = parts;
+  const refresh = createRefresher(context, queryClient, queries);
+  let closed = false;
+  let cancelPoll: Cancel = () => undefined;
+  let ordersStamp: number | null = null;
+  let hinted: Promise<unknown> = Promise.resolve();
+  /** The last attempt to learn the technician's own state failed or could not be saved. */
+  let meBehind = false;
+
+  async function refreshMe(): Promise<void> {
+    meBehind = !(await refresh.me());
+  }
+
+  /** The socket is only a hint, so the list is checked every few minutes as well. */
+  async function refreshOrders(): Promise<boolean> {
+    if (closed) return false;
+    cancelPoll();
+    cancelPoll = ports.clock.after(BETWEEN_ROUNDS_MS, () => {
+      void refreshOrders();
+      if (meBehind) void refreshMe();
+    });
+    return refresh.orders();
+  }
+
+  /** For a phone in a pocket, whose socket may be long dead, this is how news arrives. */
+  function onPingsReply({ on_duty, orders_stamp }: PingsReply): void {
+    const checkOrders = async (): Promise<void> => {
+      if (orders_stamp !== ordersStamp && (await refreshOrders())) ordersStamp = orders_stamp;
+    };
+    const dutyDiffers = on_duty !== local.current().me.get(ONLY)?.technician.on_duty;
+    hinted = Promise.all([checkOrders(), dutyDiffers && refreshMe()]);
+  }
+
+  const onOrdersInDoubt = (): void => void refreshOrders();
+  const lanes = createSender(context, transport, { showProgress, onPingsReply, onOrdersInDoubt });
+
+  function catchUp(): Promise<boolean> {
+    void lanes.startRound();
+    void refreshMe();
+    void queryClient.prefetchQuery(queries.priceList());
+    return refreshOrders();
+  }
+
+  async function receive(message: LiveMessage): Promise<void> {
+    switch (message.type) {
+      case 'ready':
+        await catchUp();
+        return;
+      case 'order':
+        await local.commit((edit) => confirmOrder(edit, message.order));
+        return;
+      case 'order_removed':
+        await local.commit((edit) => forgetOrder(edit, message.id));
+        // It has no version, so it may be older than a fetch that has just come in.
+        await refreshOrders();
+        return;
+      case 'technician': {
+        const saved = await local.commit((edit) => confirmTechnician(edit, message.technician));
+        meBehind ||= saved === NOT_SAVED;
+        return;
+      }
+      case 'company_changed':
+        await Promise.all([refreshMe(), refreshPriceList()]);
+        return;
+      case 'heartbeat':
+        return;
+    }
+  }
+
+  function refreshPriceList(): Promise<void> {
+    return queryClient.prefetchQuery({ ...queries.priceList(), staleTime: 0 });
+  }
+
+  local.onChange((data, before) => {
+    // A confirmed settlement changes the technician's recent items.
+    const settled = [...before.draft.keys()].some((id) => !data.draft.has(id));
+    if (settled && data.me.size > 0) void refreshPriceList();
+  });
+
+  const live = createLiveSocket(ports, transport.server, api, (message) => {
+    receive(message).catch(ports.reportError);
+  });
+
+  return {
+    async wake() {
+      if (closed) return false;
+      live.wake();
+      return catchUp();
+    },
+    async sendDue() {
+      await lanes.sendDue();
+      await hinted;
+    },
+    close() {
+      closed = true;
+      cancelPoll();
+      live.close();
+      lanes.close();
+      queryClient.clear();
+    },
+  };
+}
