@@ -3,8 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { phone } from './phone.ts';
 import { noteGoogleFixes } from './ports/android-source.ts';
 import { fireOverdueTimers } from './ports/clock.ts';
-import { toFix } from './ports/fix.ts';
-import { LOCATION_TASK } from './ports/location.ts';
+import { LOCATION_TASK, toFix } from './ports/fix.ts';
 
 // The system may launch the app for this alone, and keeps it awake until the promise settles.
 defineTask<{ locations?: LocationObject[] } | null>(LOCATION_TASK, async ({ data }) => {

@@ -1,4 +1,5 @@
-import { limits } from '@field-repair/core';
+// Not from the index, which would bring zod into the browser's worker.
+import { limits } from '@field-repair/core/limits';
 
 export interface Size {
   width: number;

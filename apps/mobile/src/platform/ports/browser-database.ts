@@ -1,6 +1,6 @@
-import { openDB, type IDBPDatabase } from 'idb';
+import { openDB, type DBSchema, type IDBPDatabase, type StoreNames } from 'idb';
 
-interface Stores {
+interface Stores extends DBSchema {
   entries: { key: string; value: string };
   secrets: { key: string; value: string };
   /** Bytes, since Safari cannot always store a Blob. */
@@ -26,11 +26,11 @@ export function database(): Promise<IDBPDatabase<Stores>> {
 }
 
 /** All or nothing, and flushed to disk when it resolves. Null deletes. */
-export async function writeDurably<Name extends keyof Stores>(
+export async function writeDurably<Name extends StoreNames<Stores>>(
   name: Name,
   changes: Record<string, Stores[Name]['value'] | null>,
 ): Promise<void> {
-  const store: keyof Stores = name;
+  const store: StoreNames<Stores> = name;
   const transaction = (await database()).transaction(store, 'readwrite', { durability: 'strict' });
   const writes = Object.entries(changes).map(([key, value]) =>
     value === null ? transaction.store.delete(key) : transaction.store.put(value, key),

@@ -7,10 +7,8 @@ import { reportError } from '../report-error.ts';
 import { sharingNotice } from '../sharing-notice.ts';
 import { askAndroid, noteGoogleFixes, watchAndroid } from './android-source.ts';
 import { within } from './clock.ts';
-import { FIX_INTERVAL_MS, toFix, toFreshFix } from './fix.ts';
+import { FIX_INTERVAL_MS, LOCATION_TASK, toFix, toFreshFix } from './fix.ts';
 import { inTurn } from './turns.ts';
-
-export const LOCATION_TASK = 'share-location';
 
 const isAndroid = Platform.OS === 'android';
 

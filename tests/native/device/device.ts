@@ -1,0 +1,93 @@
+import { EventEmitter } from 'node:events';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { Platform } from 'react-native';
+
+export const os = Platform.OS as 'ios' | 'android';
+
+export type Grant = 'undetermined' | 'denied' | 'while_using' | 'always';
+
+/** A phone: its settings, and all that outlives a launch of the app. Tests set what they need. */
+export class Device {
+  folder = mkdtempSync(join(tmpdir(), 'phone-'));
+  /** Signals to the running app. A kill removes its listeners. */
+  events = new EventEmitter().setMaxListeners(0);
+  appState: 'active' | 'background' = 'background';
+  locked = false;
+  online = true;
+  diskFull = false;
+  language = 'en-US';
+  battery = 0.81;
+
+  location = {
+    granted: 'undetermined' as Grant,
+    /** What its user answers when asked. */
+    answer: 'always' as Grant,
+    precise: true,
+    servicesOn: true,
+    /** Android only. Without them expo-location stays silent. */
+    googleServices: true,
+    /** Which of Android's own providers can get a fix. */
+    satellites: true,
+    network: true,
+    at: { lat: 31.2323, lng: 121.4692 },
+    /** The registered task, which the system remembers across launches. */
+    task: null as { name: string; options: any } | null,
+  };
+
+  keychain = new Map<string, { value: string; accessible: number }>();
+  preferences = new Map<string, string>();
+
+  picker = {
+    cameraAllowed: true,
+    /** What the next camera or gallery gives, whatever limit it is told. */
+    next: [] as Buffer[],
+    /** The camera stays open, as it does while Android kills the app behind it. */
+    staysOpen: false,
+    opened: [] as any[],
+    pending: null as any,
+  };
+  compressorFault:
+    null | 'throws' | 'returns_original' | 'png' | 'too_large' | 'sideways' | 'cut_short' = null;
+  encoders = { compressor: 0, manipulator: 0 };
+
+  notifications = {
+    allowed: false,
+    channels: new Map<string, any>(),
+    categories: new Map<string, any[]>(),
+    scheduled: new Map<string, any>(),
+    shown: [] as any[],
+    lastResponse: null as any,
+  };
+
+  installedSchemes = ['tel', 'https'];
+  /** Links and settings pages that the app opened. */
+  opened: string[] = [];
+  shared: string[] = [];
+  clipboard = '';
+
+  constructor() {
+    for (const name of ['documents', 'cache']) mkdirSync(join(this.folder, name));
+  }
+
+  setAppState(state: Device['appState']) {
+    this.appState = state;
+    this.events.emit('app-state', state);
+  }
+
+  setOnline(online: boolean) {
+    this.online = online;
+    this.events.emit('network');
+  }
+
+  /** Subscribes in the shape that React Native and Expo use. */
+  listen(event: string, listener: (...args: any[]) => void) {
+    this.events.on(event, listener);
+    return { remove: () => void this.events.off(event, listener) };
+  }
+
+  discard() {
+    rmSync(this.folder, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,151 @@
+import { os, type Device } from './device.ts';
+
+const mayLocate = ({ location }: Device) =>
+  location.granted === 'while_using' || location.granted === 'always';
+
+function positionOf({ location }: Device, accuracy: number) {
+  const { lat, lng } = location.at;
+  const coords = { latitude: lat, longitude: lng, accuracy: location.precise ? accuracy : 2000 };
+  return { coords, timestamp: Date.now() };
+}
+
+/** Whether the system gives this app any fix at all just now. */
+function isServed(device: Device) {
+  const { servicesOn, granted } = device.location;
+  return servicesOn && mayLocate(device) && (device.appState === 'active' || granted === 'always');
+}
+
+const expoHears = (device: Device) =>
+  isServed(device) && (os === 'ios' || device.location.googleServices);
+
+/** Fifteen seconds' worth of fixes, to every source that is listening. Awaits the task. */
+export async function deliverFixes(device: Device) {
+  device.events.emit('android-providers');
+  if (!expoHears(device)) return;
+  const position = positionOf(device, 10);
+  if (device.appState === 'active') device.events.emit('expo-position', position);
+  const { task } = device.location;
+  if (!task) return;
+  const executors = device.events.listeners(`task ${task.name}`);
+  if (executors.length === 0) throw new Error(`The app has not defined the task ${task.name}`);
+  device.events.emit('task-count', 1);
+  await executors[0]({ data: { locations: [position] }, error: null });
+  device.events.emit('task-count', -1);
+}
+
+export function expoLocation(device: Device) {
+  const { location } = device;
+  const permission = (granted: boolean) => ({
+    granted,
+    status: granted ? 'granted' : location.granted === 'undetermined' ? 'undetermined' : 'denied',
+  });
+  const foreground = async () => {
+    // With services off, iOS calls every app denied.
+    if (os === 'ios' && !location.servicesOn) return { granted: false, status: 'denied' };
+    const detail =
+      os === 'ios'
+        ? { ios: { accuracy: location.precise ? 'full' : 'reduced' } }
+        : { android: { accuracy: location.precise ? 'fine' : 'coarse' } };
+    return { ...permission(mayLocate(device)), ...detail };
+  };
+  const background = async () => permission(location.granted === 'always');
+  const needPermission = () => {
+    if (!mayLocate(device)) throw new Error('Not authorized to use location services');
+  };
+
+  return {
+    Accuracy: { High: 4 },
+    PermissionStatus: { UNDETERMINED: 'undetermined' },
+    hasServicesEnabledAsync: async () => location.servicesOn,
+    getForegroundPermissionsAsync: foreground,
+    getBackgroundPermissionsAsync: background,
+    requestForegroundPermissionsAsync() {
+      if (location.granted === 'undetermined') {
+        location.granted = location.answer === 'denied' ? 'denied' : 'while_using';
+      }
+      return foreground();
+    },
+    requestBackgroundPermissionsAsync() {
+      if (mayLocate(device) && location.answer === 'always') location.granted = 'always';
+      return background();
+    },
+    async getCurrentPositionAsync() {
+      needPermission();
+      return expoHears(device) ? positionOf(device, 10) : new Promise(() => undefined);
+    },
+    async watchPositionAsync(_options: unknown, listener: (position: unknown) => void) {
+      needPermission();
+      return device.listen('expo-position', listener);
+    },
+    async startLocationUpdatesAsync(name: string, options: any) {
+      needPermission();
+      if (os === 'android' && options.foregroundService && device.appState !== 'active') {
+        throw new Error('Foreground service cannot be started when the app is in the background');
+      }
+      location.task = { name, options };
+    },
+    hasStartedLocationUpdatesAsync: async (name: string) => location.task?.name === name,
+    async stopLocationUpdatesAsync(name: string) {
+      if (location.task?.name !== name) throw new Error(`Task '${name}' not found`);
+      location.task = null;
+    },
+  };
+}
+
+export function taskManager(device: Device) {
+  return { defineTask: (name: string, run: () => unknown) => device.listen(`task ${name}`, run) };
+}
+
+/** @react-native-community/geolocation over Android's LocationManager. */
+export function geolocation(device: Device) {
+  const { location } = device;
+  const watches = new Map<number, { remove(): void }>();
+  let promptsByItself = true;
+
+  function fixFrom({ enableHighAccuracy }: any) {
+    // In the background, only a foreground service keeps the fixes coming.
+    const awake = device.appState === 'active' || location.task?.options.foregroundService;
+    const hasFix = enableHighAccuracy ? location.satellites : location.network;
+    if (!isServed(device) || !awake || !hasFix) return null;
+    // The satellites' clock is not the phone's.
+    const timestamp = enableHighAccuracy ? Date.now() + 3_600_000 : Date.now();
+    return { ...positionOf(device, enableHighAccuracy ? 5 : 40), timestamp };
+  }
+
+  function checkUse() {
+    if (os === 'ios') throw new Error('The second source is for Android only');
+    if (promptsByItself) throw new Error('The library would prompt for permission by itself');
+  }
+
+  const api = {
+    setRNConfiguration: (config: any) => void (promptsByItself = !config.skipPermissionRequests),
+    getCurrentPosition(success: any, failure: any, options: any) {
+      checkUse();
+      // The native side swallows its SecurityException, and calls neither back.
+      if (!mayLocate(device)) return;
+      if (!location.servicesOn) return failure({ code: 2 });
+      device.events.once('android-providers', () => {
+        const fix = fixFrom(options);
+        if (fix) success(fix);
+        else failure({ code: 3 });
+      });
+    },
+    watchPosition(success: any, _failure: any, options: any) {
+      checkUse();
+      const id = watches.size + 1000;
+      // Unless told otherwise, it reports only after 100 m.
+      const reportsWhenStill = options.distanceFilter === 0;
+      const report = () => {
+        const fix = fixFrom(options);
+        if (fix && reportsWhenStill) success(fix);
+      };
+      watches.set(id, device.listen('android-providers', report));
+      return id;
+    },
+    clearWatch(id: number) {
+      watches.get(id)?.remove();
+      watches.delete(id);
+    },
+  };
+  return { __esModule: true, default: api };
+}

@@ -1,0 +1,106 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+import { mapsApps } from '@field-repair/core/places/maps-apps';
+import { ROOT } from '../support/server-process.ts';
+import { os } from './device/device.ts';
+
+/** What `expo prebuild` would write, for a build made for this server. */
+function generate(server: string) {
+  const args = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+  const env = { PATH: process.env.PATH, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const options = {
+    cwd: join(ROOT, 'apps/mobile'),
+    env: { ...env, EXPO_PUBLIC_SERVER_URL: server },
+  };
+  const { locales, _internal } = JSON.parse(
+    execFileSync(process.execPath, args, options).toString(),
+  );
+  return { locales, ..._internal.modResults[os] };
+}
+
+const generated = generate('https://dispatch.test');
+const mapSchemes = mapsApps[os].flatMap(({ scheme }) => scheme ?? []);
+
+const tests = {
+  ios() {
+    const { infoPlist, entitlements, locales } = generated;
+
+    test('location is the only background mode, and there is no push entitlement', () => {
+      expect(infoPlist.UIBackgroundModes).toEqual(['location']);
+      expect(entitlements).toEqual({});
+    });
+
+    test('it asks only for what it uses, and says why in both languages', () => {
+      const asked = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+      expect(asked.sort()).toEqual([
+        'NSCameraUsageDescription',
+        'NSLocalNetworkUsageDescription',
+        'NSLocationAlwaysAndWhenInUseUsageDescription',
+        'NSLocationWhenInUseUsageDescription',
+        'NSPhotoLibraryAddUsageDescription',
+        'NSPhotoLibraryUsageDescription',
+      ]);
+      for (const key of asked) {
+        expect(infoPlist[key]).toBe(locales.en.ios[key]);
+        expect(locales['zh-Hans'].ios[key]).toMatch(/[\u4e00-\u9fff]/);
+      }
+    });
+
+    test('it may ask for every maps app that Navigate offers, and has its own URL scheme', () => {
+      expect(infoPlist.LSApplicationQueriesSchemes).toEqual(mapSchemes);
+      expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('fieldrepair');
+    });
+
+    test('plain http is refused, unless the build is for such a server', () => {
+      const allowed = (config: any) =>
+        config.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads;
+      expect([generated, generate('http://dispatch.test')].map(allowed)).toEqual([false, true]);
+    });
+  },
+
+  android() {
+    const { manifest } = generated.manifest;
+    const permissions = (removed: boolean) =>
+      manifest['uses-permission']
+        .filter(({ $ }: any) => ($['tools:node'] === 'remove') === removed)
+        .map(({ $ }: any) => $['android:name'].replace('android.permission.', ''))
+        .sort();
+
+    test('it adds only the permissions that it uses, and strikes those that libraries bring', () => {
+      expect(permissions(false)).toEqual([
+        'ACCESS_BACKGROUND_LOCATION',
+        'ACCESS_COARSE_LOCATION',
+        'ACCESS_FINE_LOCATION',
+        'FOREGROUND_SERVICE',
+        'FOREGROUND_SERVICE_LOCATION',
+        'INTERNET',
+        'RECEIVE_BOOT_COMPLETED',
+        'VIBRATE',
+        'WRITE_EXTERNAL_STORAGE',
+      ]);
+      expect(permissions(true)).toEqual(
+        expect.arrayContaining(['READ_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']),
+      );
+    });
+
+    test('customer data is in no backup and no phone-to-phone transfer', () => {
+      expect(manifest.application[0].$).toMatchObject({
+        'android:allowBackup': 'false',
+        'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+      });
+    });
+
+    test('it may ask for every maps app that Navigate offers', () => {
+      const asked = manifest.queries[0].intent.map(({ data }: any) => data[0].$['android:scheme']);
+      expect(asked).toEqual(['https', ...mapSchemes]);
+    });
+
+    test('plain http is refused, unless the build is for such a server', () => {
+      const allowed = (config: any) =>
+        config.manifest.manifest.application[0].$['android:usesCleartextTraffic'];
+      expect([generated, generate('http://dispatch.test')].map(allowed)).toEqual(['false', 'true']);
+    });
+  },
+};
+
+tests[os]();

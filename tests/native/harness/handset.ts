@@ -1,0 +1,137 @@
+import { join } from 'node:path';
+import type { Phone } from '@field-repair/client';
+import type { Hired } from '../../support/firm.ts';
+import { ROOT } from '../../support/server-process.ts';
+import { Device } from '../device/device.ts';
+import { deliverFixes } from '../device/location.ts';
+import { installModules, trimIntlToHermes } from '../device/modules.ts';
+import { APP_SERVER, connect, type Traffic } from '../device/network.ts';
+import { presentDueNotifications } from '../device/notifications.ts';
+import { startTimers } from '../device/timers.ts';
+import { firm } from './firm.ts';
+import { pause, setGlobals } from './outside.ts';
+
+const APP = join(ROOT, 'apps/mobile');
+const FIX_EVERY_MS = 15_000;
+
+process.env.EXPO_PUBLIC_SERVER_URL = APP_SERVER;
+
+/** The app on a phone. Each launch loads every module afresh, as a new process would. */
+export class Handset {
+  device = new Device();
+  traffic!: Traffic;
+  /** The running app's client, for a test that needs no screen to set its scene. */
+  phone!: Phone;
+  /** Testing Library's queries and events, once the screens are mounted. */
+  ui!: typeof import('@testing-library/react-native');
+  private running = false;
+  private unmount = () => undefined as void;
+  /** How far the phone's clock has been moved on. */
+  private aheadMs = 0;
+
+  /** A module of the running app, by its path under apps/mobile/src. */
+  module(path: string) {
+    return require(join(APP, 'src', path));
+  }
+
+  /** Runs the entry file and mounts nothing, as the system does for the location task. */
+  launchWithNoScreen() {
+    jest.resetModules();
+    this.running = true;
+    startTimers(this.device, Date.now() + this.aheadMs);
+    trimIntlToHermes();
+    this.traffic = connect(this.device);
+    installModules(this.device);
+    // It only registers the root component, which `open` mounts.
+    jest.doMock('expo-router/entry', () => ({}));
+    require(join(APP, 'index.ts'));
+    this.phone = this.module('platform/phone.ts').phone;
+  }
+
+  /** A tap on the app's icon. */
+  async open() {
+    this.device.appState = 'active';
+    this.launchWithNoScreen();
+    const { createElement } = require('react');
+    const { ExpoRoot } = require('expo-router');
+    const routesIn = require('expo-router/build/testing-library/require-context-ponyfill').default;
+    this.ui = require('@testing-library/react-native/pure');
+    const root = createElement(ExpoRoot, { context: routesIn(join(APP, 'app')), location: '/' });
+    this.unmount = this.ui.render(root).unmount;
+    setGlobals({ IS_REACT_ACT_ENVIRONMENT: false });
+    await this.phone.ready;
+  }
+
+  /** Signs in through the client, as someone who has been through the consent screen. */
+  async signIn({ account, password }: Hired) {
+    expect(await this.phone.signIn(account, password)).toEqual({ ok: true });
+    await this.settle();
+    return this.phone.state.getState().session!;
+  }
+
+  /** With no warning and no chance to save. */
+  kill() {
+    if (!this.running) return;
+    this.running = false;
+    this.device.appState = 'background';
+    const { events } = this.device;
+    // Storage is cut off first, so that nothing done on unmounting is kept.
+    events.emit('killed');
+    this.unmount();
+    this.unmount = () => undefined;
+    events.emit('gone');
+    events.removeAllListeners();
+  }
+
+  /** Until no request has been under way for a few turns of the event loop. */
+  async settle() {
+    for (let quiet = 0; quiet < 3; quiet = this.traffic.inFlight === 0 ? quiet + 1 : 0) {
+      await pause(5);
+    }
+  }
+
+  /** Lets time pass on the phone, with a fix from the system every 15 s. */
+  async wait(ms: number) {
+    for (let left = ms; left > 0; left -= FIX_EVERY_MS) {
+      // A request that is under way would time out.
+      await this.settle();
+      const step = Math.min(left, FIX_EVERY_MS);
+      this.aheadMs += step;
+      jest.advanceTimersByTime(step);
+      presentDueNotifications(this.device);
+      await deliverFixes(this.device);
+    }
+    await this.settle();
+  }
+
+  /** Moves the clock on in one leap, with no fixes. */
+  async skip(ms: number) {
+    await this.settle();
+    this.aheadMs += ms;
+    if (this.running) jest.setSystemTime(Date.now() + ms);
+    presentDueNotifications(this.device);
+  }
+}
+
+/** A new phone and technician for each test, which fails if the app logs an error. */
+export function useHandset() {
+  const given = {} as { handset: Handset; device: Device; technician: Hired };
+  let errors: jest.SpyInstance;
+
+  beforeEach(async () => {
+    errors = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    given.handset = new Handset();
+    given.device = given.handset.device;
+    given.technician = await firm.hire();
+  });
+
+  afterEach(() => {
+    const logged = errors.mock.calls.map((call) => require('node:util').format(...call));
+    given.handset.kill();
+    given.device.discard();
+    errors.mockRestore();
+    expect(logged).toEqual([]);
+  });
+
+  return given;
+}

@@ -1,0 +1,26 @@
+/** Node's own parts, from outside the sandbox that the app runs in. */
+export const { outside } = globalThis as any;
+
+export const pause = (ms: number) => new Promise((resolve) => outside.setTimeout(resolve, ms));
+
+const PATIENCE_MS = 30_000;
+const POLL_MS = 15;
+
+/** Retries until `check` stops throwing, in real time whatever the phone's clock does. */
+export async function eventually<T>(check: () => T | Promise<T>): Promise<T> {
+  const giveUpAt = process.uptime() * 1000 + PATIENCE_MS;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (process.uptime() * 1000 > giveUpAt) throw error;
+      await pause(POLL_MS);
+    }
+  }
+}
+
+export function setGlobals(values: Record<string, unknown>) {
+  for (const [name, value] of Object.entries(values)) {
+    Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
+  }
+}

@@ -1,0 +1,10 @@
+import { Firm } from '../../support/firm.ts';
+import { startServer } from '../../support/server-process.ts';
+
+/** One server and company for the whole run. Each test hires a technician of its own. */
+export default async function start() {
+  const server = await startServer();
+  Object.assign(globalThis, { server });
+  const { url, company, key } = await Firm.add(server);
+  process.env.NATIVE_TEST_FIRM = JSON.stringify({ url, company, key });
+}
