@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { mapsApps } from '@field-repair/core/places/maps-apps';
 import { ROOT } from '../support/server-process.ts';
 import { os } from './device/device.ts';
+import type { Untyped } from './harness/untyped.ts';
 
 /** What `expo prebuild` would write, for a build made for this server. */
 function generate(server: string) {
@@ -52,7 +53,7 @@ const tests = {
     });
 
     test('plain http is refused, unless the build is for such a server', () => {
-      const allowed = (config: any) =>
+      const allowed = (config: Untyped) =>
         config.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads;
       expect([generated, generate('http://dispatch.test')].map(allowed)).toEqual([false, true]);
     });
@@ -62,8 +63,8 @@ const tests = {
     const { manifest } = generated.manifest;
     const permissions = (removed: boolean) =>
       manifest['uses-permission']
-        .filter(({ $ }: any) => ($['tools:node'] === 'remove') === removed)
-        .map(({ $ }: any) => $['android:name'].replace('android.permission.', ''))
+        .filter(({ $ }: Untyped) => ($['tools:node'] === 'remove') === removed)
+        .map(({ $ }: Untyped) => $['android:name'].replace('android.permission.', ''))
         .sort();
 
     test('it adds only the permissions that it uses, and strikes those that libraries bring', () => {
@@ -91,12 +92,14 @@ const tests = {
     });
 
     test('it may ask for every maps app that Navigate offers', () => {
-      const asked = manifest.queries[0].intent.map(({ data }: any) => data[0].$['android:scheme']);
+      const asked = manifest.queries[0].intent.map(
+        ({ data }: Untyped) => data[0].$['android:scheme'],
+      );
       expect(asked).toEqual(['https', ...mapSchemes]);
     });
 
     test('plain http is refused, unless the build is for such a server', () => {
-      const allowed = (config: any) =>
+      const allowed = (config: Untyped) =>
         config.manifest.manifest.application[0].$['android:usesCleartextTraffic'];
       expect([generated, generate('http://dispatch.test')].map(allowed)).toEqual(['false', 'true']);
     });

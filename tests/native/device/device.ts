@@ -3,6 +3,7 @@ import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
+import type { Untyped } from '../harness/untyped.ts';
 
 export const os = Platform.OS as 'ios' | 'android';
 
@@ -33,7 +34,7 @@ export class Device {
     network: true,
     at: { lat: 31.2323, lng: 121.4692 },
     /** The registered task, which the system remembers across launches. */
-    task: null as { name: string; options: any } | null,
+    task: null as { name: string; options: Untyped } | null,
   };
 
   keychain = new Map<string, { value: string; accessible: number }>();
@@ -45,8 +46,8 @@ export class Device {
     next: [] as Buffer[],
     /** The camera stays open, as it does while Android kills the app behind it. */
     staysOpen: false,
-    opened: [] as any[],
-    pending: null as any,
+    opened: [] as Untyped[],
+    pending: null as Untyped,
   };
   compressorFault:
     null | 'throws' | 'returns_original' | 'png' | 'too_large' | 'sideways' | 'cut_short' = null;
@@ -54,11 +55,11 @@ export class Device {
 
   notifications = {
     allowed: false,
-    channels: new Map<string, any>(),
-    categories: new Map<string, any[]>(),
-    scheduled: new Map<string, any>(),
-    shown: [] as any[],
-    lastResponse: null as any,
+    channels: new Map<string, Untyped>(),
+    categories: new Map<string, Untyped[]>(),
+    scheduled: new Map<string, Untyped>(),
+    shown: [] as Untyped[],
+    lastResponse: null as Untyped,
   };
 
   installedSchemes = ['tel', 'https'];
@@ -82,7 +83,7 @@ export class Device {
   }
 
   /** Subscribes in the shape that React Native and Expo use. */
-  listen(event: string, listener: (...args: any[]) => void) {
+  listen(event: string, listener: (...args: Untyped[]) => void) {
     this.events.on(event, listener);
     return { remove: () => void this.events.off(event, listener) };
   }

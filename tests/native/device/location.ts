@@ -1,4 +1,5 @@
 import { os, type Device } from './device.ts';
+import type { Untyped } from '../harness/untyped.ts';
 
 const mayLocate = ({ location }: Device) =>
   location.granted === 'while_using' || location.granted === 'always';
@@ -77,7 +78,7 @@ export function expoLocation(device: Device) {
       needPermission();
       return device.listen('expo-position', listener);
     },
-    async startLocationUpdatesAsync(name: string, options: any) {
+    async startLocationUpdatesAsync(name: string, options: Untyped) {
       needPermission();
       if (os === 'android' && options.foregroundService && device.appState !== 'active') {
         throw new Error('Foreground service cannot be started when the app is in the background');
@@ -102,7 +103,7 @@ export function geolocation(device: Device) {
   const watches = new Map<number, { remove(): void }>();
   let promptsByItself = true;
 
-  function fixFrom({ enableHighAccuracy }: any) {
+  function fixFrom({ enableHighAccuracy }: Untyped) {
     // In the background, only a foreground service keeps the fixes coming.
     const awake = device.appState === 'active' || location.task?.options.foregroundService;
     const hasFix = enableHighAccuracy ? location.satellites : location.network;
@@ -118,8 +119,9 @@ export function geolocation(device: Device) {
   }
 
   const api = {
-    setRNConfiguration: (config: any) => void (promptsByItself = !config.skipPermissionRequests),
-    getCurrentPosition(success: any, failure: any, options: any) {
+    setRNConfiguration: (config: Untyped) =>
+      void (promptsByItself = !config.skipPermissionRequests),
+    getCurrentPosition(success: Untyped, failure: Untyped, options: Untyped) {
       checkUse();
       // The native side swallows its SecurityException, and calls neither back.
       if (!mayLocate(device)) return;
@@ -130,7 +132,7 @@ export function geolocation(device: Device) {
         else failure({ code: 3 });
       });
     },
-    watchPosition(success: any, _failure: any, options: any) {
+    watchPosition(success: Untyped, _failure: Untyped, options: Untyped) {
       checkUse();
       const id = watches.size + 1000;
       // Unless told otherwise, it reports only after 100 m.

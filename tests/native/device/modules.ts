@@ -5,6 +5,7 @@ import { expoNetwork } from './network.ts';
 import { notifications } from './notifications.ts';
 import { compressor, imageManipulator, imagePicker, intoCache } from './photos.ts';
 import { fileSystem, keyValueStore, pathOf, secureStore, sqlite } from './storage.ts';
+import type { Untyped } from '../harness/untyped.ts';
 
 const nothing = async () => undefined;
 
@@ -92,7 +93,7 @@ export function installModules(device: Device) {
 
 /** Node has all of Intl, and would hide the use of a part that Hermes lacks. */
 export function trimIntlToHermes() {
-  const intl = Intl as any;
+  const intl = Intl as Untyped;
   const kept = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
   for (const name of Object.getOwnPropertyNames(Intl)) if (!kept.includes(name)) delete intl[name];
   delete intl.NumberFormat.prototype.formatToParts;

@@ -1,13 +1,14 @@
 import { outside, setGlobals } from '../harness/outside.ts';
 import { firm } from '../harness/firm.ts';
 import type { Device } from './device.ts';
+import type { Untyped } from '../harness/untyped.ts';
 
 export interface Traffic {
   /** Requests that have no whole reply yet. */
   inFlight: number;
   /** "401 POST /api/v1/pings", for each reply. */
   log: string[];
-  openSockets: Set<any>;
+  openSockets: Set<Untyped>;
   /** A phone's socket often dies in its pocket, with nothing to show for it. */
   socketsDead: boolean;
 }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { outside } from '../harness/outside.ts';
 import { os, type Device } from './device.ts';
 import { pathOf } from './storage.ts';
+import type { Untyped } from '../harness/untyped.ts';
 
 const { sharp } = outside;
 
@@ -52,7 +53,7 @@ export function imagePicker(device: Device) {
 
 /** react-native-compressor turns the pixels upright, then copies the original's EXIF onto them. */
 export function compressor(device: Device) {
-  async function compress(uri: string, { maxWidth, maxHeight, quality }: any) {
+  async function compress(uri: string, { maxWidth, maxHeight, quality }: Untyped) {
     device.encoders.compressor += 1;
     const fault = device.compressorFault;
     if (fault === 'throws') throw new Error('Failed to decode');
@@ -90,7 +91,7 @@ export function imageManipulator(device: Device) {
           width: info.width,
           height: info.height,
           release: () => undefined,
-          async saveAsync({ format, compress }: any) {
+          async saveAsync({ format, compress }: Untyped) {
             const encoder = sharp(data, { raw: info }).toFormat(format, {
               quality: compress * 100,
             });

@@ -2,6 +2,7 @@ import * as fs from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { outside } from '../harness/outside.ts';
 import { os, type Device } from './device.ts';
+import type { Untyped } from '../harness/untyped.ts';
 
 /** expo-sqlite over a real SQLite file. As there, a transaction is not isolated on its connection. */
 export function sqlite(device: Device) {
@@ -109,7 +110,7 @@ export function fileSystem(device: Device) {
       if (to.exists && !overwrite) throw new Error('Destination already exists');
       fs.renameSync(this.path, to.path);
     }
-    async upload(url: string, { httpMethod = 'POST', headers, signal, onProgress }: any) {
+    async upload(url: string, { httpMethod = 'POST', headers, signal, onProgress }: Untyped) {
       const body = fs.readFileSync(this.path);
       const reply = await fetch(url, { method: httpMethod, headers, body, signal });
       onProgress?.({ bytesSent: body.length, totalBytes: body.length });

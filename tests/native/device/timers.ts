@@ -1,4 +1,5 @@
 import { os, type Device } from './device.ts';
+import type { Untyped } from '../harness/untyped.ts';
 
 /**
  * The phone's clock runs with the real one, and tests can move it on. As on Android, timers that
@@ -18,7 +19,7 @@ export function startTimers(device: Device, now: number) {
     ['setTimeout', 'clearTimeout'],
     ['setInterval', 'clearInterval'],
   ] as const) {
-    const { [start]: startFake, [cancel]: cancelFake } = globalThis as any;
+    const { [start]: startFake, [cancel]: cancelFake } = globalThis as Untyped;
     const startHeld = (run: (...values: unknown[]) => void, ms?: number, ...values: unknown[]) => {
       const fire = () => run(...values);
       const id = startFake(() => (stopped() ? held.set(id, fire) : fire()), ms);

@@ -1,5 +1,7 @@
+import type { Untyped } from './untyped.ts';
+
 /** Node's own parts, from outside the sandbox that the app runs in. */
-export const { outside } = globalThis as any;
+export const { outside } = globalThis as Untyped;
 
 export const pause = (ms: number) => new Promise((resolve) => outside.setTimeout(resolve, ms));
 

@@ -1,3 +1,5 @@
+import type { Untyped } from './untyped.ts';
+
 export default async function stop() {
-  await (globalThis as any).server.stop();
+  await (globalThis as Untyped).server.stop();
 }
