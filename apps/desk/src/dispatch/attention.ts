@@ -1,0 +1,31 @@
+import { isUnfinished, MINUTE_MS, type Order } from '@field-repair/core';
+
+export type Attention =
+  'declined' | 'unassigned' | 'technician_gone' | 'note' | 'follow_up' | 'unaccepted';
+
+const ACCEPT_WITHIN_MS = 15 * MINUTE_MS;
+
+/** Why an order waits for dispatch, the most pressing reason first. */
+export function attentionOf(
+  order: Order,
+  deactivatedIds: ReadonlySet<string>,
+  now: number,
+): Attention[] {
+  const { status, technician_id, assigned_at } = order;
+  const isPending = status === 'assigned';
+  const isHeld = technician_id !== null && (isPending || isUnfinished(order));
+  const waitedMs = now - Date.parse(assigned_at ?? order.created_at);
+  const reasons: Record<Attention, boolean> = {
+    declined: status === 'declined',
+    unassigned: isPending && !isHeld,
+    technician_gone: isHeld && deactivatedIds.has(technician_id),
+    note: order.open_note !== null,
+    follow_up: order.needs_follow_up,
+    unaccepted: isPending && isHeld && waitedMs >= ACCEPT_WITHIN_MS,
+  };
+  return (Object.keys(reasons) as Attention[]).filter((reason) => reasons[reason]);
+}
+
+export function isOverdue(order: Order, now: number): boolean {
+  return isUnfinished(order) && Date.parse(order.estimated_done_at ?? '') < now;
+}

@@ -1,0 +1,104 @@
+import type { BoardEntry } from '@field-repair/core/console';
+import { t } from '@lingui/core/macro';
+import { MapPin } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useBoard } from '../api/queries.ts';
+import { orderStatus } from '../orders/wording.ts';
+import { useDesk } from '../shell/desk-context.ts';
+import { orderLink } from '../shell/route.ts';
+import { Opens } from '../ui/dialog.tsx';
+import { FormDialog } from '../ui/form.tsx';
+import { Empty, Loaded } from '../ui/loaded.tsx';
+import { Stamp, type Marked } from '../ui/stamp.tsx';
+import { isOverdue } from './attention.ts';
+import { isStale, rank } from './ranking.ts';
+
+export function dutyStatus({ active, on_duty, busy }: BoardEntry): Marked {
+  if (!active) return { tone: 'red', text: t`Deactivated` };
+  if (!on_duty) return { tone: 'faded', text: t`Off duty` };
+  return busy ? { tone: 'amber', text: t`Busy` } : { tone: 'green', text: t`Free` };
+}
+
+export function FreeAt({ entry: { free_at } }: { entry: BoardEntry }): ReactNode {
+  const { format, now } = useDesk();
+  if (!free_at) return null;
+  const time = format.time(free_at);
+  return (
+    <span
+      className={Date.parse(free_at) < now ? 'red' : undefined}
+    >{t`Expected free: ${time}`}</span>
+  );
+}
+
+export function Crew({ onShow }: { onShow: (id: string) => void }): ReactNode {
+  const { now } = useDesk();
+  const board = useBoard();
+  const onDuty = board.data?.filter(({ on_duty }) => on_duty).length ?? 0;
+  return (
+    <section className="column crew" aria-label={t`Technicians`}>
+      <h2>
+        {t`Technicians`} <span className="count">{t`${onDuty} on duty`}</span>
+      </h2>
+      <Loaded query={board}>
+        {(entries) =>
+          entries.length === 0 ? (
+            <Empty>
+              <a href="#/technicians">{t`Add your first technician`}</a>
+            </Empty>
+          ) : (
+            rank(entries, null, now).map((entry) => (
+              <Member key={entry.id} entry={entry} onShow={() => onShow(entry.id)} />
+            ))
+          )
+        }
+      </Loaded>
+    </section>
+  );
+}
+
+function Member({ entry, onShow }: { entry: BoardEntry; onShow: () => void }): ReactNode {
+  const { api, format, now } = useDesk();
+  const { display_name: name, position } = entry;
+  const ago = position ? format.ago(position.recorded_at) : '';
+  const since = entry.duty_changed_at ? format.time(entry.duty_changed_at) : '';
+  const endDuty = (
+    <FormDialog
+      title={t`End duty for ${name}?`}
+      action={t`End duty`}
+      submit={() => api.send('PATCH', `/technicians/${entry.id}`, { body: { on_duty: false } })}
+    >
+      <p>{t`On duty since ${since}. Their phone stops sharing its location; their orders stay with them.`}</p>
+    </FormDialog>
+  );
+  return (
+    <article className="sheet member" aria-label={name}>
+      <header className="spread">
+        <h3>{name}</h3>
+        <Stamp {...dutyStatus(entry)} />
+      </header>
+      <FreeAt entry={entry} />
+      {[...entry.unfinished_orders, ...entry.pending_orders].map((order) => (
+        <a key={order.id} className="spread held" href={orderLink(order.id)}>
+          <span className="one-line">{order.customer_name}</span>
+          {isOverdue(order, now) && order.estimated_done_at ? (
+            <b className="red">{format.left(order.estimated_done_at)}</b>
+          ) : (
+            <span className={orderStatus(order).tone}>{orderStatus(order).text}</span>
+          )}
+        </a>
+      ))}
+      {entry.on_duty && (
+        <footer className="spread">
+          <button
+            className={`plain ${isStale(entry, now) ? 'amber' : ''}`}
+            disabled={!position}
+            onClick={onShow}
+          >
+            <MapPin /> {position ? t`Seen ${ago}` : t`No position yet`}
+          </button>
+          <Opens className="plain faded" dialog={endDuty}>{t`End duty`}</Opens>
+        </footer>
+      )}
+    </article>
+  );
+}

@@ -1,0 +1,165 @@
+import { addDays, paidMethodSchema } from '@field-repair/core';
+import {
+  dailyStatsSchema,
+  dateRangeSchema,
+  totalsSchema,
+  type TechnicianTotals,
+} from '@field-repair/core/console';
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { Download } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { useGet } from '../api/queries.ts';
+import { paymentText } from '../orders/wording.ts';
+import { useDesk } from '../shell/desk-context.ts';
+import { Does } from '../ui/form.tsx';
+import { duration } from '../ui/formats.ts';
+import { Empty, Loaded } from '../ui/loaded.tsx';
+import { Table, type Column } from '../ui/table.tsx';
+import { Chart } from './chart.tsx';
+import { combine, companyTotals, periodsOf, type Period } from './periods.ts';
+
+type Range = Record<'from' | 'to', string>;
+
+export function FiguresPage(): ReactNode {
+  const {
+    api,
+    format: { today },
+  } = useDesk();
+  const firstOfMonth = (date: string): string => `${date.slice(0, 8)}01`;
+  const lastMonthEnd = addDays(firstOfMonth(today), -1);
+  const presets: [string, Range][] = [
+    [t`Today`, { from: today, to: today }],
+    [t`14 days`, { from: addDays(today, -13), to: today }],
+    [t`This month`, { from: firstOfMonth(today), to: today }],
+    [t`Last month`, { from: firstOfMonth(lastMonthEnd), to: lastMonthEnd }],
+  ];
+  // A preset is kept by its place in the row, so that it moves on at midnight.
+  const [choice, setChoice] = useState<number | Range>(1);
+  const range =
+    typeof choice === 'number' ? (presets[choice]?.[1] ?? { from: today, to: today }) : choice;
+  const isValid = dateRangeSchema.safeParse(range).success;
+
+  async function download(): Promise<void> {
+    const csv = await api.file('/settlements.csv', { ...range, lang: i18n.locale.slice(0, 2) });
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(csv);
+    link.download = `${t`settlements`}-${range.from}-${range.to}.csv`;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  }
+
+  const dateInput = (end: keyof Range, label: string): ReactNode => (
+    <input
+      type="date"
+      aria-label={label}
+      value={range[end]}
+      onChange={({ target }) => setChoice({ ...range, [end]: target.value })}
+    />
+  );
+  return (
+    <div className="page">
+      <header>
+        <h1>{t`Figures`}</h1>
+        <div className="segments">
+          {presets.map(([name], index) => (
+            <button key={index} aria-pressed={choice === index} onClick={() => setChoice(index)}>
+              {name}
+            </button>
+          ))}
+        </div>
+        <div className="spread">
+          {dateInput('from', t`First day`)} – {dateInput('to', t`Last day`)}
+        </div>
+        <Does action={download} disabled={!isValid}>
+          <Download /> {t`Export CSV`}
+        </Does>
+      </header>
+      {isValid ? (
+        <Figures range={range} />
+      ) : (
+        <Empty>{t`Choose a first day that is not after the last.`}</Empty>
+      )}
+    </div>
+  );
+}
+
+function Figures({ range }: { range: Range }): ReactNode {
+  const { money, date } = useDesk().format;
+  const stats = useGet('/stats/daily', dailyStatsSchema, (reply) => reply.stats, range);
+  const totals = useGet('/stats/totals', totalsSchema, (reply) => reply.totals, range);
+  const all = companyTotals(totals.data ?? [], t`Total`);
+  const average = ({ avg_minutes }: Period): string => (avg_minutes ? duration(avg_minutes) : '–');
+  const nameOf = ({ key }: Period): string => (key.length === 10 ? date(key) : key);
+  const tiles = [
+    [t`Billed`, money(all.billed_cents)],
+    [t`Collected`, money(Object.values(all.collected_cents).reduce((a, b) => a + b))],
+    [t`Outstanding`, money(all.outstanding_cents)],
+    [t`Completed`, all.completed_count],
+    [t`Average job`, average(combine('', stats.data ?? []))],
+  ];
+  const perTechnician: Column<TechnicianTotals>[] = [
+    { title: t`Technician`, cell: (row) => <b>{row.display_name}</b> },
+    { title: t`Completed`, right: true, cell: (row) => row.completed_count },
+    { title: t`Billed`, right: true, cell: (row) => money(row.billed_cents) },
+    ...paidMethodSchema.options.map((method) => ({
+      title: paymentText(method),
+      right: true,
+      cell: (row: TechnicianTotals) => money(row.collected_cents[method]),
+    })),
+    {
+      title: t`Outstanding`,
+      right: true,
+      cell: ({ outstanding_cents: owed }) => (
+        <span className={owed ? 'amber' : 'faded'}>{money(owed)}</span>
+      ),
+    },
+  ];
+  const perPeriod: Column<Period>[] = [
+    { title: t`Date`, cell: nameOf },
+    { title: t`Completed`, right: true, cell: (period) => period.completed_count },
+    { title: t`Billed`, right: true, cell: (period) => money(period.sales_cents) },
+    { title: t`Average job`, right: true, cell: average },
+  ];
+  const periods = periodsOf(stats.data ?? [], range.from, range.to);
+  return (
+    <Loaded query={totals}>
+      {(rows) => (
+        <Loaded query={stats}>
+          {() => (
+            <>
+              <div className="docket">
+                <dl className="stub tiles">
+                  {tiles.map(([term, value]) => (
+                    <div key={term}>
+                      <dt>{term}</dt>
+                      <dd>{value}</dd>
+                    </div>
+                  ))}
+                </dl>
+                <Chart periods={periods} nameOf={nameOf} />
+              </div>
+              <h2>{t`By technician`}</h2>
+              <Table
+                label={t`By technician`}
+                columns={perTechnician}
+                rows={rows}
+                total={all}
+                keyOf={(row) => row.technician_id}
+                empty={t`No technicians yet.`}
+              />
+              <h2>{t`By date`}</h2>
+              <Table
+                label={t`By date`}
+                columns={perPeriod}
+                rows={periods.filter((period) => period.completed_count).reverse()}
+                keyOf={({ key }) => key}
+                empty={t`No order was settled on these days.`}
+              />
+            </>
+          )}
+        </Loaded>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,110 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+import type { Point } from '@field-repair/core';
+import type { NamedPoint } from '@field-repair/core/places/nearby';
+import { t } from '@lingui/core/macro';
+import * as libre from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { createPortal } from 'react-dom';
+import { useDesk } from '../shell/desk-context.ts';
+import { showBackdrop } from './backdrop.ts';
+import { NoMap, type MapProps } from './map.tsx';
+
+libre.setWorkerUrl(workerUrl);
+
+const EASTERN_CHINA = { center: { lng: 114, lat: 31 }, zoom: 3.5 };
+
+function createMap(container: HTMLElement): libre.Map {
+  const map = new libre.Map({
+    container,
+    ...EASTERN_CHINA,
+    dragRotate: false,
+    touchPitch: false,
+    locale: {
+      'Map.Title': t`Map`,
+      'NavigationControl.ZoomIn': t`Zoom in`,
+      'NavigationControl.ZoomOut': t`Zoom out`,
+    },
+  });
+  map.addControl(new libre.NavigationControl({ showCompass: false }));
+  return map.addControl(new libre.ScaleControl());
+}
+
+export function LibreMap({ pins, view, onPick }: MapProps): ReactNode {
+  const styleUrl = useDesk().services.map_style_url;
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<libre.Map | 'no-webgl'>();
+  const [isDrawn, setDrawn] = useState(false);
+  const [labels, setLabels] = useState<NamedPoint[]>([]);
+
+  const pick = useEffectEvent(({ lngLat }: libre.MapMouseEvent) => {
+    onPick?.({ lat: lngLat.lat, lng: lngLat.wrap().lng });
+  });
+  useEffect(() => {
+    if (!container.current) return;
+    let created: libre.Map;
+    try {
+      created = createMap(container.current);
+    } catch {
+      return setMap('no-webgl');
+    }
+    created.on('click', pick);
+    created.on('movestart', () => setDrawn(false));
+    created.on('idle', () => setDrawn(true));
+    const stop = showBackdrop(created, styleUrl, setLabels);
+    setMap(created);
+    return () => {
+      stop();
+      created.remove();
+    };
+  }, [styleUrl]);
+
+  const frame = useEffectEvent((shown: libre.Map) => {
+    const bounds = view.points.reduce((all, point) => all.extend(point), new libre.LngLatBounds());
+    // A dialog's map was made before the dialog had a size.
+    shown.resize().fitBounds(bounds, { padding: 64, maxZoom: styleUrl ? 14 : 11, animate: false });
+  });
+  const hasPoints = view.points.length > 0;
+  useEffect(() => {
+    if (map instanceof libre.Map && hasPoints) frame(map);
+  }, [map, view.key, hasPoints]);
+
+  if (map === 'no-webgl') return <NoMap />;
+  return (
+    <div ref={container} aria-busy={!isDrawn}>
+      {map &&
+        labels.map((label) => (
+          <Marker key={label.name + label.lat} map={map} point={label} className="place-name">
+            <span aria-hidden>{label.name}</span>
+          </Marker>
+        ))}
+      {map &&
+        pins.map(({ id, point, mark }) => (
+          <Marker key={id} map={map} point={point} className="pin">
+            {mark}
+          </Marker>
+        ))}
+    </div>
+  );
+}
+
+interface MarkerProps {
+  map: libre.Map;
+  point: Point;
+  className: string;
+  children: ReactNode;
+}
+
+function Marker({ map, point: { lat, lng }, className, children }: MarkerProps): ReactNode {
+  const [marker] = useState(() =>
+    new libre.Marker({ element: document.createElement('div'), className }).setLngLat({ lat, lng }),
+  );
+  useEffect(() => {
+    marker.addTo(map);
+    // MapLibre calls every marker a button named "Map marker"; what is inside knows better.
+    for (const name of ['role', 'aria-label']) marker.getElement().removeAttribute(name);
+    return () => void marker.remove();
+  }, [map, marker]);
+  useEffect(() => void marker.setLngLat({ lat, lng }), [marker, lat, lng]);
+  return createPortal(children, marker.getElement());
+}

@@ -1,0 +1,147 @@
+import { isUnfinished, paymentChannelSchema, plainAmount, type Order } from '@field-repair/core';
+import {
+  cancelBodySchema,
+  correctBodySchema,
+  followUpBodySchema,
+} from '@field-repair/core/console';
+import { t } from '@lingui/core/macro';
+import type { ReactNode } from 'react';
+import { useTechnicianName } from '../api/queries.ts';
+import { useDesk } from '../shell/desk-context.ts';
+import { checked, FieldErrors, typedCents } from '../ui/errors.ts';
+import { Choices, Does, Field, FormDialog, type Values } from '../ui/form.tsx';
+import { AppointmentField, readAppointment, TechnicianChoices } from './order-fields.tsx';
+import { pointOf } from './place.ts';
+import { paymentText } from './wording.ts';
+
+interface Props {
+  order: Order;
+}
+
+/** Posts an action on the order as it is on screen. The server refuses if it has moved on. */
+export function useOrderAction({
+  id,
+  version,
+}: Order): (action: string, body?: object, idempotencyKey?: string) => Promise<unknown> {
+  const { api } = useDesk();
+  return (action, body, idempotencyKey) =>
+    api.send('POST', `/orders/${id}/${action}`, {
+      body: { ...body, expected_version: version },
+      idempotencyKey,
+    });
+}
+
+function chosenTechnician({ technician_id }: Values): string | null {
+  if (technician_id === undefined)
+    throw new FieldErrors({ technician_id: t`Choose a technician.` });
+  return technician_id || null;
+}
+
+export function AssignDialog({ order }: Props): ReactNode {
+  const act = useOrderAction(order);
+  const name = useTechnicianName()(order.technician_id);
+  const customer = order.customer_name;
+  return (
+    <FormDialog
+      title={t`Assign: ${customer}`}
+      action={t`Assign`}
+      submit={async (values) => act('assign', { technician_id: chosenTechnician(values) })}
+    >
+      <p className="faded">{order.address}</p>
+      {isUnfinished(order) && (
+        <p className="banner amber">{t`${name} has accepted this order. Reassigning takes it away and starts it afresh.`}</p>
+      )}
+      <TechnicianChoices place={pointOf(order)} initial={undefined} />
+    </FormDialog>
+  );
+}
+
+export function CancelDialog({ order }: Props): ReactNode {
+  const act = useOrderAction(order);
+  return (
+    <FormDialog
+      danger
+      title={t`Cancel this order?`}
+      action={t`Cancel order`}
+      submit={async (values) => act('cancel', checked(cancelBodySchema, values))}
+    >
+      <p>{t`The technician is told at once. A cancelled order cannot be reopened.`}</p>
+      <Field name="reason" label={t`Reason (optional)`} rows={2} />
+    </FormDialog>
+  );
+}
+
+export function CollectDialog({ order }: Props): ReactNode {
+  const act = useOrderAction(order);
+  const amount = useDesk().format.money(order.total_cents ?? 0);
+  function submit({ way }: Values): Promise<unknown> {
+    const payment_channel = paymentChannelSchema.safeParse(way).data ?? null;
+    return act('collect', { payment_method: payment_channel ? 'transfer' : way, payment_channel });
+  }
+  const options = [
+    { value: 'cash', label: paymentText('cash') },
+    ...paymentChannelSchema.options.map((value) => ({
+      value,
+      label: paymentText('transfer', value),
+    })),
+    { value: 'transfer', label: t`Other transfer` },
+    { value: 'card', label: paymentText('card') },
+  ];
+  return (
+    <FormDialog title={t`Collected ${amount}`} action={t`Mark collected`} submit={submit}>
+      <Choices name="way" label={t`Paid by`} options={options} initial="cash" />
+      <p className="faded">{t`It counts as collected today.`}</p>
+    </FormDialog>
+  );
+}
+
+export function CorrectDialog({ order }: Props): ReactNode {
+  const { company } = useDesk();
+  const act = useOrderAction(order);
+  async function submit({ total_cents: typed, reason }: Values): Promise<unknown> {
+    const total_cents = typedCents('total_cents', typed, company);
+    if (total_cents === order.total_cents)
+      throw new FieldErrors({ total_cents: t`That is the total already.` });
+    return act('correct', checked(correctBodySchema, { total_cents, reason }));
+  }
+  return (
+    <FormDialog title={t`Correct the amount`} action={t`Save`} submit={submit}>
+      <Field
+        name="total_cents"
+        label={t`Right total`}
+        inputMode="decimal"
+        defaultValue={plainAmount(order.total_cents ?? 0, company.currency)}
+      />
+      <Field name="reason" label={t`Reason`} rows={2} />
+      <p className="faded">{t`The technician’s settlement is kept as it is. The figures follow the new total.`}</p>
+    </FormDialog>
+  );
+}
+
+export function FollowUpDialog({ order }: Props): ReactNode {
+  const { company } = useDesk();
+  const act = useOrderAction(order);
+  async function submit(values: Values, key: string): Promise<unknown> {
+    const appointment_at = readAppointment(values, company);
+    const technician_id = chosenTechnician(values);
+    return act(
+      'follow-up',
+      checked(followUpBodySchema, { ...values, appointment_at, technician_id }),
+      key,
+    );
+  }
+  const customer = order.customer_name;
+  return (
+    <FormDialog title={t`Another visit to ${customer}`} action={t`Book follow-up`} submit={submit}>
+      <AppointmentField />
+      <Field name="fault" label={t`Fault`} rows={2} defaultValue={order.fault} />
+      <TechnicianChoices place={pointOf(order)} initial={order.technician_id} />
+      {order.needs_follow_up && (
+        <Does
+          className="plain"
+          action={() => act('follow-up/dismiss')}
+        >{t`No further visit is needed`}</Does>
+      )}
+    </FormDialog>
+  );
+}

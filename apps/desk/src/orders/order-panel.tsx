@@ -1,0 +1,135 @@
+import { isOutstanding, isUnfinished, type OrderDetail } from '@field-repair/core';
+import { t } from '@lingui/core/macro';
+import type { ReactNode } from 'react';
+import { useOrder, useTechnicianName } from '../api/queries.ts';
+import { isOverdue } from '../dispatch/attention.ts';
+import { Notices } from '../dispatch/notices.tsx';
+import { UnappliedNotice, useWaiting } from '../dispatch/queue.tsx';
+import { useDesk } from '../shell/desk-context.ts';
+import { closeOrder, orderLink } from '../shell/route.ts';
+import { Close, Dialog, Opens } from '../ui/dialog.tsx';
+import { Loaded } from '../ui/loaded.tsx';
+import { Stamp } from '../ui/stamp.tsx';
+import { Bill } from './bill.tsx';
+import {
+  AssignDialog,
+  CancelDialog,
+  CollectDialog,
+  CorrectDialog,
+  FollowUpDialog,
+} from './order-actions.tsx';
+import { OrderForm } from './order-form.tsx';
+import { Timeline } from './timeline.tsx';
+import { orderStatus, paymentText } from './wording.ts';
+
+export function OrderPanel({ id }: { id: string }): ReactNode {
+  const query = useOrder(id);
+  const number = query.data?.order.number ?? '';
+  return (
+    <Close value={closeOrder}>
+      <Dialog shape="drawer" title={t`Order ${number}`}>
+        <Loaded query={query}>{(detail) => <Detail {...detail} />}</Loaded>
+      </Dialog>
+    </Close>
+  );
+}
+
+function Detail({ order, events, settlement }: OrderDetail): ReactNode {
+  const { format, now } = useDesk();
+  const name = useTechnicianName()(order.technician_id);
+  const { waiting, unapplied } = useWaiting();
+  const reasons = waiting.find((item) => item.order.id === order.id)?.reasons ?? [];
+  const { estimated_done_at: estimate, collected_at, collected_method } = order;
+  const facts: [string, ReactNode][] = [
+    [t`Phone`, order.customer_phone],
+    [
+      t`Address`,
+      <>
+        {order.address} {order.place_approximate && <small>{t`(approximate pin)`}</small>}
+      </>,
+    ],
+    [t`Fault`, order.fault],
+    [t`Appointment`, format.time(order.appointment_at)],
+    [t`Technician`, name],
+    [
+      t`Estimate`,
+      isUnfinished(order) && estimate && (
+        <span className={isOverdue(order, now) ? 'red' : undefined}>
+          {format.time(estimate)} · {format.left(estimate)}
+        </span>
+      ),
+    ],
+    [
+      t`Collected`,
+      collected_at &&
+        collected_method &&
+        `${format.time(collected_at)} · ${paymentText(collected_method, order.collected_channel)}`,
+    ],
+    [
+      t`Follows`,
+      order.follow_up_of && <a href={orderLink(order.follow_up_of)}>{t`The earlier visit`}</a>,
+    ],
+  ];
+  const isEnded = order.status === 'settled' || order.status === 'cancelled';
+  return (
+    <>
+      <div className="body" tabIndex={0}>
+        <div className="spread headline">
+          <h3>{order.customer_name}</h3>
+          <Stamp {...orderStatus(order)} />
+        </div>
+        <Notices order={order} reasons={reasons} />
+        {unapplied.data
+          ?.filter(({ order_id }) => order_id === order.id)
+          .map((sent) => (
+            <UnappliedNotice key={sent.id} settlement={sent} />
+          ))}
+        <dl>
+          {facts.map(
+            ([term, value]) =>
+              value && (
+                <div key={term}>
+                  <dt>{term}</dt>
+                  <dd>{value}</dd>
+                </div>
+              ),
+          )}
+        </dl>
+        {settlement && (
+          <>
+            <h4>{t`Settlement`}</h4>
+            <Bill bill={settlement} photosPath={`/orders/${order.id}/settlement/photos`} />
+          </>
+        )}
+        <h4>{t`Timeline`}</h4>
+        <Timeline events={events} createdAt={order.created_at} />
+      </div>
+      <footer>
+        {!isEnded && (
+          <>
+            <Opens
+              className="plain red"
+              dialog={<CancelDialog order={order} />}
+            >{t`Cancel order`}</Opens>
+            <Opens dialog={<OrderForm order={order} />}>{t`Edit`}</Opens>
+            <Opens className="primary" dialog={<AssignDialog order={order} />}>
+              {order.technician_id ? t`Reassign` : t`Assign`}
+            </Opens>
+          </>
+        )}
+        {settlement && (
+          <Opens dialog={<CorrectDialog order={order} />}>{t`Correct the amount`}</Opens>
+        )}
+        {settlement && !order.needs_follow_up && (
+          <Opens dialog={<FollowUpDialog order={order} />}>{t`Book follow-up`}</Opens>
+        )}
+        {isOutstanding(order) && (
+          <Opens
+            className="primary"
+            dialog={<CollectDialog order={order} />}
+          >{t`Mark collected`}</Opens>
+        )}
+      </footer>
+    </>
+  );
+}

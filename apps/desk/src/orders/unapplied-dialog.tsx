@@ -1,0 +1,49 @@
+import type { UnappliedSettlement } from '@field-repair/core/console';
+import { t } from '@lingui/core/macro';
+import type { ReactNode } from 'react';
+import { useTechnicianName } from '../api/queries.ts';
+import { useDesk } from '../shell/desk-context.ts';
+import { Dialog, Opens } from '../ui/dialog.tsx';
+import { Does, FormDialog } from '../ui/form.tsx';
+import { Bill } from './bill.tsx';
+
+/** Either answer takes the settlement off the list, and this dialog with it. */
+export function UnappliedDialog({ settlement }: { settlement: UnappliedSettlement }): ReactNode {
+  const { api, format } = useDesk();
+  const name = useTechnicianName()(settlement.technician_id);
+  const time = format.time(settlement.created_at);
+  const path = `/unapplied-settlements/${settlement.id}`;
+  const isSettled = settlement.order.status === 'settled';
+  const dismiss = (
+    <FormDialog
+      danger
+      title={t`Dismiss this settlement?`}
+      action={t`Dismiss`}
+      submit={() => api.send('POST', `${path}/dismiss`)}
+    >
+      <p>{t`It will count in no figure. If ${name} took money, sort that out with them.`}</p>
+    </FormDialog>
+  );
+  return (
+    <Dialog title={t`Unapplied settlement`}>
+      <div className="body" tabIndex={0}>
+        <p>
+          {t`${name} made this bill (${time}), but the order had been changed meanwhile.`}{' '}
+          {isSettled
+            ? t`The order already has a settlement, so this one can only be dismissed.`
+            : t`Applying it settles the order in their name.`}
+        </p>
+        <Bill bill={settlement} photosPath={`${path}/photos`} />
+      </div>
+      <footer>
+        <Opens className="plain red" dialog={dismiss}>{t`Dismiss`}</Opens>
+        {!isSettled && (
+          <Does
+            className="primary"
+            action={() => api.send('POST', `${path}/apply`)}
+          >{t`Apply`}</Does>
+        )}
+      </footer>
+    </Dialog>
+  );
+}

@@ -1,0 +1,19 @@
+import type { CompanyReply } from '@field-repair/core/console';
+import { createContext, use } from 'react';
+import type { ConsoleClient } from '../api/client.ts';
+import type { Formats } from '../ui/formats.ts';
+
+export interface Desk extends CompanyReply {
+  api: ConsoleClient;
+  /** The server's time, to within a few seconds. */
+  now: number;
+  format: Formats;
+}
+
+export const DeskContext = createContext<Desk | null>(null);
+
+export function useDesk(): Desk {
+  const desk = use(DeskContext);
+  if (!desk) throw new Error('useDesk needs a signed-in desk');
+  return desk;
+}

@@ -1,0 +1,125 @@
+import { SECOND_MS } from '@field-repair/core';
+import { companyReplySchema } from '@field-repair/core/console';
+import { t } from '@lingui/core/macro';
+import { useQuery } from '@tanstack/react-query';
+import { LogOut, Plus } from 'lucide-react';
+import { useEffect, useReducer, type ReactNode } from 'react';
+import type { ConsoleClient } from '../api/client.ts';
+import { useLive } from '../api/live.ts';
+import { DispatchPage } from '../dispatch/dispatch-page.tsx';
+import { useWaiting } from '../dispatch/queue.tsx';
+import { FiguresPage } from '../figures/figures-page.tsx';
+import { OrderForm } from '../orders/order-form.tsx';
+import { OrderPanel } from '../orders/order-panel.tsx';
+import { OrdersPage } from '../orders/orders-page.tsx';
+import { PricesPage } from '../settings/prices-page.tsx';
+import { SettingsPage } from '../settings/settings-page.tsx';
+import { TechniciansPage } from '../technicians/technicians-page.tsx';
+import { Opens } from '../ui/dialog.tsx';
+import { formats } from '../ui/formats.ts';
+import { Loaded } from '../ui/loaded.tsx';
+import { DeskContext, useDesk } from './desk-context.ts';
+import { LanguageButton } from './language.tsx';
+import { useRoute } from './route.ts';
+import { ICON } from './sign-in.tsx';
+
+/** How often ages and overdue marks are worked out again. */
+const TICK_MS = 10 * SECOND_MS;
+
+export function Frame({
+  api,
+  onSignOut,
+}: {
+  api: ConsoleClient;
+  onSignOut: () => void;
+}): ReactNode {
+  const isLive = useLive(api);
+  const reply = useQuery({
+    queryKey: ['/company'],
+    queryFn: () => api.get('/company', companyReplySchema),
+  });
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(tick, TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  const now = api.now();
+  return (
+    <Loaded query={reply}>
+      {(details) => (
+        <DeskContext value={{ ...details, api, now, format: formats(details.company, now) }}>
+          <Pages isLive={isLive} onSignOut={onSignOut} />
+        </DeskContext>
+      )}
+    </Loaded>
+  );
+}
+
+function Pages({
+  isLive,
+  onSignOut,
+}: {
+  isLive: boolean | null;
+  onSignOut: () => void;
+}): ReactNode {
+  const { company, format } = useDesk();
+  const { page, orderId } = useRoute();
+  const { count } = useWaiting();
+  const pages = [
+    { id: 'dispatch', title: t`Dispatch`, Page: DispatchPage, badge: count },
+    { id: 'orders', title: t`Orders`, Page: OrdersPage },
+    { id: 'figures', title: t`Figures`, Page: FiguresPage },
+    { id: 'technicians', title: t`Technicians`, Page: TechniciansPage },
+    { id: 'prices', title: t`Price list`, Page: PricesPage },
+    { id: 'settings', title: t`Settings`, Page: SettingsPage },
+  ] as const;
+  const current = pages.find(({ id }) => id === page) ?? pages[0];
+  const windowTitle = `${count ? `(${count}) ` : ''}${current.title} · ${company.name}`;
+  useEffect(() => {
+    document.title = windowTitle;
+  }, [windowTitle]);
+
+  return (
+    <div className="frame">
+      <header className="binding">
+        <div className="brand">
+          <img src={ICON} alt="" width="40" height="40" />
+          <div>
+            <strong>{company.name}</strong>
+            <small className={isLive ? 'live' : undefined}>
+              {isLive ? t`Live` : t`Connecting…`} {format.foreignZone}
+            </small>
+          </div>
+        </div>
+        <nav>
+          {pages.map((item) => (
+            <a
+              key={item.id}
+              href={`#/${item.id}`}
+              aria-current={item === current ? 'page' : undefined}
+            >
+              {item.title}{' '}
+              {'badge' in item && item.badge > 0 && <span className="badge">{item.badge}</span>}
+            </a>
+          ))}
+        </nav>
+        <Opens className="primary" dialog={<OrderForm />}>
+          <Plus /> {t`New order`}
+        </Opens>
+        <LanguageButton />
+        <button className="plain" onClick={onSignOut} aria-label={t`Sign out`} title={t`Sign out`}>
+          <LogOut />
+        </button>
+      </header>
+      {isLive === false && (
+        <p role="alert" className="banner red">
+          {t`No connection to the server, so this page may be out of date. Reconnecting…`}
+        </p>
+      )}
+      <main>
+        <current.Page />
+      </main>
+      {orderId && <OrderPanel key={orderId} id={orderId} />}
+    </div>
+  );
+}

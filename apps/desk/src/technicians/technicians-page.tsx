@@ -1,0 +1,158 @@
+import { technicianReplySchema, type Technician } from '@field-repair/core';
+import {
+  newTechnicianSchema,
+  technicianPatchSchema,
+  type TechnicianPatch,
+} from '@field-repair/core/console';
+import { t } from '@lingui/core/macro';
+import { Plus, QrCode } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { useTechnicians } from '../api/queries.ts';
+import { useDesk } from '../shell/desk-context.ts';
+import { Close, Opens } from '../ui/dialog.tsx';
+import { checked } from '../ui/errors.ts';
+import { Does, Field, FormDialog, type Values } from '../ui/form.tsx';
+import { Loaded } from '../ui/loaded.tsx';
+import { Stamp } from '../ui/stamp.tsx';
+import { Table, type Column } from '../ui/table.tsx';
+import { SignInCode } from './sign-in-code.tsx';
+
+const account = ({ phone, email, ...rest }: Values): object => ({
+  ...rest,
+  phone: phone?.trim() || null,
+  email: email?.trim() || null,
+});
+
+export function TechniciansPage(): ReactNode {
+  const { api } = useDesk();
+  const [hired, setHired] = useState<Technician | null>(null);
+
+  async function hire(values: Values, idempotencyKey: string): Promise<void> {
+    const body = checked(newTechnicianSchema, account(values));
+    const reply = await api.send('POST', '/technicians', { body, idempotencyKey });
+    setHired(technicianReplySchema.parse(reply).technician);
+  }
+
+  const columns: Column<Technician>[] = [
+    { title: t`Name`, cell: ({ display_name }) => <b>{display_name}</b> },
+    {
+      title: t`Signs in with`,
+      cell: ({ phone, email }) => [phone, email].map((name) => name && <p key={name}>{name}</p>),
+    },
+    {
+      title: t`Status`,
+      cell: ({ active, on_duty }) =>
+        active && on_duty ? (
+          <Stamp tone="green" text={t`On duty`} />
+        ) : (
+          <Stamp tone={active ? 'faded' : 'red'} text={active ? t`Off duty` : t`Deactivated`} />
+        ),
+    },
+    { title: t`Actions`, right: true, cell: (technician) => <Actions technician={technician} /> },
+  ];
+  const form = (
+    <FormDialog title={t`Add technician`} action={t`Add technician`} submit={hire}>
+      <AccountFields />
+      <PasswordField />
+    </FormDialog>
+  );
+  return (
+    <div className="page">
+      <header>
+        <h1>{t`Technicians`}</h1>
+        <Opens className="primary" dialog={form}>
+          <Plus /> {t`Add technician`}
+        </Opens>
+      </header>
+      <Loaded query={useTechnicians()}>
+        {(technicians) => (
+          <Table
+            label={t`Technicians`}
+            columns={columns}
+            rows={technicians.toSorted((a, b) => Number(b.active) - Number(a.active))}
+            keyOf={({ id }) => id}
+            empty={t`Add a technician to get the code that signs their phone in.`}
+          />
+        )}
+      </Loaded>
+      {hired && (
+        <Close value={() => setHired(null)}>
+          <SignInCode technician={hired} />
+        </Close>
+      )}
+    </div>
+  );
+}
+
+function AccountFields({ technician }: { technician?: Technician }): ReactNode {
+  return (
+    <>
+      <Field name="display_name" label={t`Name`} defaultValue={technician?.display_name} />
+      <div className="pair">
+        <Field name="phone" label={t`Phone`} type="tel" defaultValue={technician?.phone ?? ''} />
+        <Field
+          name="email"
+          label={t`E-mail (optional)`}
+          type="email"
+          defaultValue={technician?.email ?? ''}
+        />
+      </div>
+    </>
+  );
+}
+
+/** Shown as typed: the dispatcher has to read it out, and it is not theirs to save. */
+function PasswordField(): ReactNode {
+  return (
+    <Field
+      name="password"
+      label={t`Password`}
+      spellCheck={false}
+      autoCapitalize="none"
+      hint={t`Tell it to them. They can change it in the app.`}
+    />
+  );
+}
+
+function Actions({ technician }: { technician: Technician }): ReactNode {
+  const { api } = useDesk();
+  const name = technician.display_name;
+  const patch = async (fields: TechnicianPatch): Promise<unknown> =>
+    api.send('PATCH', `/technicians/${technician.id}`, {
+      body: checked(technicianPatchSchema, fields),
+    });
+  if (!technician.active)
+    return <Does className="plain" action={() => patch({ active: true })}>{t`Reactivate`}</Does>;
+
+  const edit = (
+    <FormDialog title={name} action={t`Save`} submit={(values) => patch(account(values))}>
+      <AccountFields technician={technician} />
+    </FormDialog>
+  );
+  const reset = (
+    <FormDialog title={t`New password for ${name}`} action={t`Reset password`} submit={patch}>
+      <PasswordField />
+      <p>{t`Their phone is signed out. Work that it has not sent yet is kept.`}</p>
+    </FormDialog>
+  );
+  const deactivate = (
+    <FormDialog
+      danger
+      title={t`Deactivate ${name}?`}
+      action={t`Deactivate`}
+      submit={() => patch({ active: false })}
+    >
+      <p>{t`They are signed out and taken off duty. Their open orders appear under Needs attention; their records stay.`}</p>
+    </FormDialog>
+  );
+  return (
+    <div className="row-actions">
+      <Opens className="plain" dialog={<SignInCode technician={technician} />}>
+        <QrCode /> {t`Sign-in code`}
+      </Opens>
+      <Opens className="plain" dialog={edit}>{t`Edit`}</Opens>
+      <Opens className="plain" dialog={reset}>{t`Reset password`}</Opens>
+      <Opens className="plain red" dialog={deactivate}>{t`Deactivate`}</Opens>
+    </div>
+  );
+}

@@ -1,0 +1,194 @@
+import { t } from '@lingui/core/macro';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import { v4 as uuid } from 'uuid';
+import { Close, Dialog, type DialogProps } from './dialog.tsx';
+import { explain, FieldErrors, fieldsOf } from './errors.ts';
+
+export type Values = Partial<Record<string, string>>;
+
+const Errors = createContext<Record<string, string>>({});
+
+/** A write. Whether it worked or met a conflict, the page then shows what the server holds. */
+export function useSave<Input = void>(
+  save: (input: Input) => Promise<unknown>,
+): UseMutationResult<unknown, Error, Input> {
+  const queries = useQueryClient();
+  return useMutation({
+    mutationFn: save,
+    onSettled: (_reply, error) => {
+      if (!(error instanceof FieldErrors)) void queries.invalidateQueries();
+    },
+  });
+}
+
+export function Failure({ error }: { error: Error | null }): ReactNode {
+  return (
+    error && (
+      <p role="alert" className="banner red">
+        {explain(error)}
+      </p>
+    )
+  );
+}
+
+/** A button that does its one thing without a question. */
+export function Does({
+  action,
+  ...button
+}: { action: () => Promise<unknown> } & ComponentProps<'button'>): ReactNode {
+  const { mutate, isPending, error } = useSave(action);
+  return (
+    <>
+      <button
+        type="button"
+        {...button}
+        aria-busy={isPending}
+        onClick={() => isPending || mutate()}
+      />
+      <Failure error={error} />
+    </>
+  );
+}
+
+interface FormProps {
+  action: string;
+  danger?: boolean;
+  /** The key is the same for every try of this form, so a lost reply cannot create a second row. */
+  submit: (values: Values, idempotencyKey: string) => Promise<unknown>;
+  onTyped?: () => void;
+  children: ReactNode;
+}
+
+export function Form({ action, danger, submit, onTyped, children }: FormProps): ReactNode {
+  const form = useRef<HTMLFormElement>(null);
+  const [key] = useState(() => uuid());
+  const { mutate, isPending, error } = useSave((values: Values) => submit(values, key));
+  const [errors, setErrors] = useState<Record<string, string>>({});
+  useEffect(
+    () => form.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus(),
+    [errors],
+  );
+  const isBesideItsField = Object.keys(errors).some((name) =>
+    form.current?.querySelector(`.field [name="${CSS.escape(name)}"]`),
+  );
+  return (
+    <form
+      ref={form}
+      noValidate
+      onInput={onTyped}
+      onSubmit={(event) => {
+        event.preventDefault();
+        if (isPending) return;
+        setErrors({});
+        const values = Object.fromEntries(new FormData(event.currentTarget)) as Values;
+        mutate(values, { onError: (failure) => setErrors(fieldsOf(failure)) });
+      }}
+    >
+      <Errors value={errors}>
+        <div className="body">{children}</div>
+      </Errors>
+      <footer>
+        {!isBesideItsField && <Failure error={error} />}
+        <button className={danger ? 'primary danger' : 'primary'} aria-busy={isPending}>
+          {action}
+        </button>
+      </footer>
+    </form>
+  );
+}
+
+/** Closes once saved, and asks before it throws typing away. */
+export function FormDialog({ title, shape, submit, ...form }: DialogProps & FormProps): ReactNode {
+  const close = use(Close);
+  const [isTyped, setTyped] = useState(false);
+  return (
+    <Dialog
+      title={title}
+      shape={shape}
+      mayClose={() => !isTyped || confirm(t`Discard what you entered?`)}
+    >
+      <Form
+        {...form}
+        onTyped={() => setTyped(true)}
+        submit={(...input) => submit(...input).then(close)}
+      />
+    </Dialog>
+  );
+}
+
+type FieldProps = { name: string; label: string; hint?: string } & (
+  ({ rows?: undefined } & ComponentProps<'input'>) | ({ rows: number } & ComponentProps<'textarea'>)
+);
+
+export function Field({ label, hint, ...control }: FieldProps): ReactNode {
+  const id = useId();
+  const error = use(Errors)[control.name];
+  const shared = {
+    id,
+    autoComplete: 'off',
+    'aria-invalid': !!error,
+    'aria-describedby': `${id}-note`,
+  };
+  return (
+    <div className="field">
+      <label htmlFor={id}>{label}</label>
+      {control.rows === undefined ? (
+        <input {...shared} {...control} />
+      ) : (
+        <textarea {...shared} {...control} />
+      )}
+      <small id={`${id}-note`} className={error && 'red'}>
+        {error ?? hint}
+      </small>
+    </div>
+  );
+}
+
+interface ChoicesProps {
+  name: string;
+  label: string;
+  options: { value: string; label: ReactNode }[];
+  initial?: string;
+  onChange?: (value: string) => void;
+  /** One under another, for options with more than a word. */
+  stacked?: boolean;
+}
+
+export function Choices({
+  name,
+  label,
+  options,
+  initial,
+  onChange,
+  stacked,
+}: ChoicesProps): ReactNode {
+  return (
+    <fieldset>
+      <legend>{label}</legend>
+      <div className={stacked ? 'choices stacked' : 'choices'}>
+        {options.map((option) => (
+          <label key={option.value}>
+            <input
+              type="radio"
+              name={name}
+              value={option.value}
+              defaultChecked={option.value === initial}
+              onChange={() => onChange?.(option.value)}
+            />
+            {option.label}
+          </label>
+        ))}
+      </div>
+    </fieldset>
+  );
+}
