@@ -32,6 +32,8 @@ const deviceModules = [
   'react-native-compressor',
 ];
 
+const unusedVariables = ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }];
+
 const banImports = (group, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
 });
@@ -45,7 +47,7 @@ export default defineConfig(
     extends: [ts.configs.recommended],
     rules: {
       eqeqeq: 'error',
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': unusedVariables,
     },
   },
   {
@@ -67,7 +69,7 @@ export default defineConfig(
       })),
     },
     rules: {
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': unusedVariables,
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': [

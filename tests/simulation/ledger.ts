@@ -94,7 +94,13 @@ export class Ledger {
       }
     };
     look();
-    session.orders.subscribe(look);
+    session.orders.subscribe(({ all }, before) => {
+      look();
+      for (const { id, confirmed } of all) {
+        const held = before.byId.get(id)?.confirmed.version ?? 0;
+        if (confirmed.version < held) this.flag('an order went back to an older version', id);
+      }
+    });
     session.outbox.subscribe(look);
   }
 

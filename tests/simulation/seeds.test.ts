@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { runBadDay } from './bad-day.ts';
 
 /** About a minute's worth. `npm run simulate` runs any others. */
-const EVERY_RUN = Array.from({ length: 100 }, (_, index) => index + 1);
+const EVERY_RUN = Array.from({ length: 150 }, (_, index) => index + 1);
 
 it.each(EVERY_RUN)('every promise holds on seed %i', async (seed) => {
   expect((await runBadDay(seed)).requests).toBeGreaterThan(0);

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@field-repair/core';
 import { expect, it } from 'vitest';
+import format1 from './formats/phone-1.json' with { type: 'json' };
 import { scene } from './scene.ts';
 
 it('with storage full a tap says that it was not saved, and never shows as pending', async () => {
@@ -54,4 +55,27 @@ it('a draft comes back whole after the app is killed', async () => {
   await device.open();
   expect(device.session.draftOf(order.id)).toEqual(draft);
   expect(device.files).toEqual(new Set([draft.photos[0].path]));
+});
+
+it('a phone stored in format 1 opens whole', async () => {
+  const { world } = await scene();
+  const device = world.addDevice();
+  for (const [key, value] of Object.entries(format1.disk)) device.disk.set(key, value);
+  for (const [key, value] of Object.entries(format1.keychain)) device.keychain.set(key, value);
+  for (const path of format1.files) device.files.add(path);
+  device.network.set('offline');
+  await device.open();
+
+  const { orders, outbox, duty, draftOf } = device.session;
+  const kinds = ['unapplied', 'duty', 'step', 'step', 'step'];
+  expect(outbox.getState()).toMatchObject({
+    actions: kinds.map((kind) => ({ kind })),
+    ping_count: 1,
+    attention: [{ reason: 'cancelled' }],
+    unreadable: [],
+  });
+  const held = orders.getState().all.map(({ id, status }) => [status, draftOf(id).photos.length]);
+  expect(Object.fromEntries(held)).toEqual({ settled: 2, cancelled: 1 });
+  expect(duty.getState().on_duty).toBe(true);
+  expect(device.files.size).toBe(3);
 });
