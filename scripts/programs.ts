@@ -11,6 +11,8 @@ interface Program {
   /** Commands that install it, each tried only where its first word is on the PATH. */
   installers: string[][][];
   advice: string;
+  /** Only a benchmark needs it, so the tests do not install it. */
+  onDemand?: true;
 }
 
 const TOOLS = fileURLToPath(new URL('../.cache/tools', import.meta.url));
@@ -64,10 +66,19 @@ const programs = {
     installers: [fromCondaForge('minio-server')],
     advice: "micromamba (it then comes from conda-forge's minio-server) or `brew install minio`",
   },
+  wrk: {
+    setting: 'WRK_BIN',
+    candidates: () => onPath('wrk'),
+    installers: [fromApt('wrk')],
+    advice: '`apt-get install wrk`',
+    onDemand: true,
+  },
 } satisfies Record<string, Program>;
 
 export type ProgramName = keyof typeof programs;
-export const programNames = Object.keys(programs) as ProgramName[];
+export const programNames = (Object.keys(programs) as ProgramName[]).filter(
+  (name) => !('onDemand' in programs[name]),
+);
 
 function locate({ setting, candidates }: Program): string | undefined {
   return process.env[setting] ?? candidates().find((path) => existsSync(path));
