@@ -1,7 +1,5 @@
 import './no-eval.ts';
-import './styles/base.css';
-import './styles/parts.css';
-import './styles/pages.css';
+import './styles/index.css';
 import { createRoot } from 'react-dom/client';
 import { App } from './shell/app.tsx';
 

@@ -26,7 +26,11 @@ export function DispatchPage(): ReactNode {
     const tone = waitingIds.has(order.id) ? 'red' : orderStatus(order).tone;
     const className = `job-mark ${tone} ${order.place_approximate ? 'approximate' : ''}`;
     // The list beside the map has the same links, in an order that suits a keyboard.
-    const mark = <a className={className} href={orderLink(order.id)} title={name} tabIndex={-1} />;
+    const mark = (
+      <a className={className} href={orderLink(order.id)} title={name} tabIndex={-1}>
+        <small>{order.customer_name}</small>
+      </a>
+    );
     return { id: order.id, point, mark };
   });
   const people = (board.data ?? []).flatMap((entry): Pin | [] => {

@@ -6,11 +6,13 @@ import type { GeoJSONSource, Map } from 'maplibre-gl';
 /** Further out than this, the nearest places would be a clump in the middle. */
 const LABELS_FROM_ZOOM = 7;
 
+const CREDIT = 'Natural Earth · GeoNames';
+
 function labelsFor(map: Map): NamedPoint[] {
   if (map.getZoom() < LABELS_FROM_ZOOM) return [];
   const labels: NamedPoint[] = [];
   for (const place of placesNear(map.getCenter(), 150)) {
-    const isClear = labels.every((other) => map.project(other).dist(map.project(place)) > 64);
+    const isClear = labels.every((other) => map.project(other).dist(map.project(place)) > 52);
     if (isClear && map.getBounds().contains(place)) labels.push(place);
   }
   return labels;
@@ -43,7 +45,10 @@ export function showBackdrop(
     map.setStyle(
       {
         ...style,
-        sources: { ...style.sources, grid: { type: 'geojson', data: gridFor(map) } },
+        sources: {
+          ...style.sources,
+          grid: { type: 'geojson', data: gridFor(map), attribution: CREDIT },
+        },
         layers: [...style.layers, { id: 'grid', type: 'line', source: 'grid', paint }],
       },
       { diff: false },

@@ -18,6 +18,7 @@ function createMap(container: HTMLElement): libre.Map {
   const map = new libre.Map({
     container,
     ...EASTERN_CHINA,
+    attributionControl: { compact: false },
     dragRotate: false,
     touchPitch: false,
     locale: {
@@ -62,7 +63,9 @@ export function LibreMap({ pins, view, onPick }: MapProps): ReactNode {
   const frame = useEffectEvent((shown: libre.Map) => {
     const bounds = view.points.reduce((all, point) => all.extend(point), new libre.LngLatBounds());
     // A dialog's map was made before the dialog had a size.
-    shown.resize().fitBounds(bounds, { padding: 64, maxZoom: styleUrl ? 14 : 11, animate: false });
+    shown
+      .resize()
+      .fitBounds(bounds, { padding: 64, maxZoom: styleUrl ? 14 : 10.3, animate: false });
   });
   const hasPoints = view.points.length > 0;
   useEffect(() => {

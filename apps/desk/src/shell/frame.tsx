@@ -45,7 +45,7 @@ export function Frame({
   }, []);
   const now = api.now();
   return (
-    <Loaded query={reply}>
+    <Loaded query={{ ...reply, error: reply.data ? null : reply.error }}>
       {(details) => (
         <DeskContext value={{ ...details, api, now, format: formats(details.company, now) }}>
           <Pages isLive={isLive} onSignOut={onSignOut} />

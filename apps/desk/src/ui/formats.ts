@@ -1,5 +1,6 @@
 import {
   addDays,
+  DAY_MS,
   formatMoney,
   localDate,
   localDateTime,
@@ -25,6 +26,8 @@ export interface Formats {
   left: (at: string) => string;
 }
 
+const YEAR_GOES_UNSAID_MS = 120 * DAY_MS;
+
 export function duration(totalMinutes: number): string {
   const [days, hours, minutes] = [
     totalMinutes / 1440,
@@ -45,7 +48,7 @@ export function formats({ timezone, currency }: Company, now: number): Formats {
   const today = localDate(now, timezone);
   const minutesTo = (at: string): number => (Date.parse(at) - now) / MINUTE_MS;
   const date = (day: LocalDate): string => {
-    const year = day.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
+    const year = Math.abs(Date.parse(day) - now) < YEAR_GOES_UNSAID_MS ? undefined : 'numeric';
     return i18n.date(day, { year, month: 'short', day: 'numeric', timeZone: 'UTC' });
   };
   const nearDays = {

@@ -1,47 +1,3 @@
-/* The colours of LOOK.md, and how bare elements look. */
-:root {
-  --board: #eee9dc;
-  --sheet: #fffefa;
-  --ink: #1c1b19;
-  --faded: #5c574c;
-  --rule: #d6cfbd;
-  --edge: #847d6c;
-  --binding: #1b2a6b;
-  --on-binding: #fffefa;
-  --on-binding-faded: #c3caee;
-  --carbon: #2238a8;
-  --on-carbon: #fff;
-  --red: #b3261e;
-  --amber: #855000;
-  --green: #17663a;
-  --carbon-wash: #e6e9fa;
-  --red-wash: #fbe7e3;
-  --amber-wash: #fbefd0;
-  --green-wash: #e0f1e4;
-  --mono: ui-monospace, 'SF Mono', Consolas, monospace;
-}
-@media (prefers-color-scheme: dark) {
-  :root {
-    --board: #121317;
-    --sheet: #1f2128;
-    --ink: #f1eee6;
-    --faded: #adaba4;
-    --rule: #393c46;
-    --edge: #82858f;
-    --binding: #1a2247;
-    --on-binding: #f1eee6;
-    --carbon: #a9b8ff;
-    --on-carbon: #10163a;
-    --red: #ff9c8f;
-    --amber: #f2bd62;
-    --green: #7fd6a0;
-    --carbon-wash: #262d52;
-    --red-wash: #432523;
-    --amber-wash: #3a2f18;
-    --green-wash: #1b3527;
-  }
-}
-
 * {
   box-sizing: border-box;
   margin: 0;
@@ -51,7 +7,12 @@ body {
   color: var(--ink);
   accent-color: var(--carbon);
   font:
-    0.9375rem/1.45 system-ui,
+    0.9375rem/1.45 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
     'PingFang SC',
     'Microsoft YaHei',
     sans-serif;
@@ -200,79 +161,4 @@ tbody tr:has(.covers):hover {
 tfoot {
   border-top: 1.5px solid var(--ink);
   font-weight: 700;
-}
-
-.carbon {
-  color: var(--carbon);
-  --wash: var(--carbon-wash);
-}
-.red {
-  color: var(--red);
-  --wash: var(--red-wash);
-}
-.amber {
-  color: var(--amber);
-  --wash: var(--amber-wash);
-}
-.green {
-  color: var(--green);
-  --wash: var(--green-wash);
-}
-.faded {
-  color: var(--faded);
-  --wash: var(--board);
-}
-.right {
-  text-align: right;
-  white-space: nowrap;
-}
-.figure {
-  white-space: nowrap;
-}
-.number {
-  font: 0.875rem var(--mono);
-  white-space: nowrap;
-  text-decoration: none;
-}
-.written {
-  white-space: pre-wrap;
-}
-.one-line {
-  display: block;
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-.spread {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 8px;
-}
-.grows {
-  flex: 1;
-}
-.stack {
-  display: flex;
-  flex-direction: column;
-  gap: 12px;
-}
-.pair {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(12rem, 100%), 1fr));
-  gap: 12px 16px;
-}
-.scrolls {
-  overflow-x: auto;
-}
-.unseen {
-  position: absolute;
-  clip-path: inset(50%);
-}
-
-/* A link that makes its whole card or row clickable. */
-.covers::after {
-  content: '';
-  position: absolute;
-  inset: 0;
 }

@@ -1,0 +1,11 @@
+@import './colours.css';
+@import './elements.css';
+@import './modifiers.css';
+@import './docket.css';
+@import './dialog-and-form.css';
+@import './map.css';
+@import './frame.css';
+@import './dispatch.css';
+@import './order.css';
+@import './figures.css';
+@import './tablet.css';

@@ -1,0 +1,111 @@
+.map {
+  position: relative;
+  flex: 1;
+  min-height: 16rem;
+  overflow: hidden;
+  border: 1px solid var(--rule);
+  border-radius: 4px;
+  isolation: isolate;
+}
+.map > .maplibregl-map {
+  position: absolute;
+  inset: 0;
+  font: inherit;
+}
+.map .maplibregl-ctrl button {
+  min-height: 0;
+  border-radius: 0;
+}
+.map .maplibregl-ctrl-scale {
+  border-color: var(--faded);
+  background: none;
+  color: var(--faded);
+}
+.place-name span {
+  display: block;
+  translate: 0 20px;
+}
+.job-mark small {
+  position: absolute;
+  left: 24px;
+  max-width: 7em;
+  overflow: hidden;
+  color: inherit;
+  font-weight: 600;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+.map .maplibregl-ctrl.maplibregl-ctrl-attrib {
+  background: var(--sheet);
+  color: var(--faded);
+  font-size: 0.6875rem;
+}
+.map .maplibregl-ctrl-attrib a {
+  color: inherit;
+  text-decoration: underline;
+}
+.place-name {
+  color: var(--faded);
+  font-size: 0.8125rem;
+  letter-spacing: 0.1em;
+  pointer-events: none;
+}
+.pin {
+  z-index: 1;
+}
+.pin:has(.person-mark) {
+  z-index: 2;
+}
+.pin:hover,
+.pin:has(.chosen) {
+  z-index: 3;
+}
+.map .maplibregl-control-container > * {
+  z-index: 4;
+}
+.job-mark {
+  position: relative;
+  display: grid;
+  place-items: center;
+  width: 24px;
+  height: 24px;
+}
+.job-mark::before {
+  content: '';
+  width: 15px;
+  height: 15px;
+  border: 2px solid var(--sheet);
+  border-radius: 3px;
+  background: currentColor;
+  rotate: 45deg;
+}
+.job-mark.approximate::before {
+  border-color: currentColor;
+  background: var(--wash);
+}
+.person-mark {
+  position: relative;
+  display: block;
+  width: 16px;
+  height: 16px;
+  border: 3px solid var(--sheet);
+  border-radius: 50%;
+  background: currentColor;
+  outline: 2px solid;
+}
+.person-mark > span {
+  position: absolute;
+  bottom: 20px;
+  left: 50%;
+  padding: 1px 8px;
+  border: 1.5px solid;
+  border-radius: 4px;
+  background: var(--sheet);
+  font-size: 0.875rem;
+  white-space: nowrap;
+  translate: -50%;
+}
+.person-mark.chosen > span {
+  background: var(--wash);
+  outline: 2px solid;
+}
