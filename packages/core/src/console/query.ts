@@ -20,7 +20,7 @@ export function pageSizeSchema(byDefault: number): z.ZodDefault<z.ZodCoercedNumb
   return z.coerce.number().int().min(1).max(consoleLimits.page).default(byDefault);
 }
 
-export const cursorSchema = z.string().max(200).optional().describe("A reply's `next_cursor`");
+export const cursorSchema = z.string().max(400).optional().describe("A reply's `next_cursor`");
 export const nextCursorSchema = z.string().nullable().describe('Null on the last page');
 
 export const dateRangeSchema = z

@@ -1,0 +1,34 @@
+import { toHalfWidth } from '@field-repair/core';
+import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import * as z from 'zod';
+
+/** Text copied from a contact card or a chat carries invisible direction marks. */
+function plain(typed: string): string {
+  return toHalfWidth(typed)
+    .replace(/\p{Cf}/gu, '')
+    .replace(/。/g, '.')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+/** In E.164, or null when the text is not one whole phone number. */
+export function phoneName(typed: string, defaultCountry: CountryCode): string | null {
+  const digits = plain(typed).replace(/[ ()]/g, '');
+  const phone = parsePhoneNumberFromString(digits, { defaultCountry, extract: false });
+  return phone?.isValid() && !phone.ext ? phone.number : null;
+}
+
+export function emailName(typed: string): string | null {
+  const email = plain(typed);
+  return z.regexes.unicodeEmail.test(email) ? email : null;
+}
+
+/** The one spelling under which an account is found and a name is locked. */
+export function accountName(typed: string, region: CountryCode): string {
+  return phoneName(typed, region) ?? plain(typed);
+}
+
+export function namesOf(account: { phone: string | null; email: string | null }): string[] {
+  return [account.email, account.phone].filter((name) => name !== null);
+}

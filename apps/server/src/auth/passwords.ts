@@ -1,0 +1,84 @@
+import type { Me, Tokens } from '@field-repair/core';
+import type { Context } from '../context.ts';
+import type { Tx } from '../db/database.ts';
+import { Refusal } from '../refusal.ts';
+import { loadMe } from '../technicians/me.ts';
+import { lockTechnician } from '../technicians/queries.ts';
+import { notActive, type TechnicianCaller } from './access.ts';
+import { accountName, namesOf } from './account-name.ts';
+import type { PasswordCheck } from './lockout.ts';
+import { endSignIns, startSignIn } from './sign-ins.ts';
+
+const wrongPassword = new Refusal('invalid_credentials');
+
+/** Checking a password is slow, and it may be reset meanwhile. Ask with the technician locked. */
+async function stillHas(
+  { db }: Tx,
+  account: { id: string; password_hash: string },
+): Promise<boolean> {
+  const current = await db
+    .selectFrom('account')
+    .select('password_hash')
+    .where('id', '=', account.id)
+    .executeTakeFirst();
+  return current?.password_hash === account.password_hash;
+}
+
+export async function signIn(
+  context: Context,
+  checkPassword: PasswordCheck,
+  typed: { account: string; password: string },
+): Promise<(Tokens & Me) | Refusal> {
+  const { database, settings } = context;
+  const name = accountName(typed.account, settings.PHONE_REGION);
+  const account = await database.db
+    .selectFrom('account')
+    .leftJoin('technician', 'technician.auth_user_id', 'account.id')
+    .select(['account.id', 'password_hash', 'technician.id as technician_id', 'company_id'])
+    .where(name.includes('@') ? 'account.email' : 'account.phone', '=', name)
+    .executeTakeFirst();
+  const refusal = await checkPassword([name], account?.password_hash, typed.password);
+  if (refusal || !account) return refusal ?? wrongPassword;
+  const { technician_id, company_id } = account;
+  if (!technician_id || !company_id) return notActive;
+
+  const tokens = await database.transact(async (tx) => {
+    const technician = await lockTechnician(tx, { company_id }, technician_id);
+    if (!(await stillHas(tx, account))) return wrongPassword;
+    return technician?.active ? startSignIn(context, tx, account.id) : notActive;
+  });
+  if (tokens instanceof Refusal) return tokens;
+  return { ...tokens, ...(await loadMe(context, { company_id, technician_id })) };
+}
+
+/** Ends the account's other sign-ins. A wrong current password counts against each of its names. */
+export async function changePassword(
+  context: Context,
+  checkPassword: PasswordCheck,
+  caller: TechnicianCaller,
+  typed: { current_password: string; new_password: string },
+): Promise<void | Refusal> {
+  const { database, passwords } = context;
+  const account = await database.db
+    .selectFrom('account')
+    .selectAll()
+    .where('id', '=', caller.auth_user_id)
+    .executeTakeFirstOrThrow();
+  const refusal = await checkPassword(
+    namesOf(account),
+    account.password_hash,
+    typed.current_password,
+  );
+  if (refusal) return refusal;
+  const password_hash = await passwords.hash(typed.new_password);
+  return database.transact(async (tx) => {
+    const technician = await lockTechnician(tx, caller, caller.technician_id);
+    if (!technician || !(await stillHas(tx, account))) return wrongPassword;
+    await tx.db
+      .updateTable('account')
+      .set({ password_hash })
+      .where('id', '=', account.id)
+      .execute();
+    return endSignIns(context, tx, technician, caller.sign_in_id);
+  });
+}

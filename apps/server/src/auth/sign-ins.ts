@@ -1,0 +1,93 @@
+import { DAY_MS, toIso, type Tokens } from '@field-repair/core';
+import type { Context } from '../context.ts';
+import type { Tx } from '../db/database.ts';
+import { digest } from '../digest.ts';
+import { recordDuty } from '../duty/duty.ts';
+import { Refusal } from '../refusal.ts';
+import { lockTechnician } from '../technicians/queries.ts';
+import { ACCESS_TOKEN_S, signAccessToken } from './access-token.ts';
+import { checkSignIn } from './access.ts';
+
+/** From its last use. The refresh token does not rotate: a lost reply would sign its owner out. */
+const SIGN_IN_MS = 30 * DAY_MS;
+
+function tokens(context: Context, accountId: string, id: string, refresh_token: string): Tokens {
+  const access_token = signAccessToken(context, accountId, id);
+  return { access_token, refresh_token, expires_in: ACCESS_TOKEN_S };
+}
+
+export async function startSignIn(
+  context: Context,
+  { db }: Tx,
+  account_id: string,
+): Promise<Tokens> {
+  const now = context.clock.now();
+  const id = context.ids.uuid();
+  const refreshToken = context.ids.secret();
+  await db
+    .insertInto('sign_in')
+    .values({
+      id,
+      account_id,
+      refresh_hash: digest(refreshToken),
+      created_at: toIso(now),
+      expires_at: toIso(now + SIGN_IN_MS),
+      signed_out: false,
+    })
+    .execute();
+  return tokens(context, account_id, id, refreshToken);
+}
+
+export async function refresh(context: Context, refreshToken: string): Promise<Tokens | Refusal> {
+  const caller = await checkSignIn(context, 'refresh_hash', digest(refreshToken));
+  if (caller instanceof Refusal) return caller;
+  await context.database.db
+    .updateTable('sign_in')
+    .set({ expires_at: toIso(context.clock.now() + SIGN_IN_MS) })
+    .where('id', '=', caller.sign_in_id)
+    .execute();
+  return tokens(context, caller.auth_user_id, caller.sign_in_id, refreshToken);
+}
+
+/** The rows stay, so that a deactivated account is told why and a late sign-out still counts. */
+export async function endSignIns(
+  { clock }: Context,
+  tx: Tx,
+  technician: { id: string; auth_user_id: string },
+  except?: string,
+): Promise<void> {
+  await tx.db
+    .updateTable('sign_in')
+    .set({ ended_at: toIso(clock.now()) })
+    .where('account_id', '=', technician.auth_user_id)
+    .where('ended_at', 'is', null)
+    .$call((query) => (except ? query.where('id', '!=', except) : query))
+    .execute();
+  tx.announce({ kind: 'access', caller_id: technician.id });
+}
+
+export function signOut(
+  context: Context,
+  { refresh_token, occurred_at }: { refresh_token: string; occurred_at?: string },
+): Promise<void | Refusal> {
+  return context.database.transact(async (tx) => {
+    const holder = await tx.db
+      .selectFrom('sign_in')
+      .innerJoin('technician', 'technician.auth_user_id', 'sign_in.account_id')
+      .select(['sign_in.id', 'technician.id as technician_id', 'company_id'])
+      .where('refresh_hash', '=', digest(refresh_token))
+      .executeTakeFirst();
+    const technician = holder && (await lockTechnician(tx, holder, holder.technician_id));
+    if (!holder || !technician) return;
+    const { numUpdatedRows } = await tx.db
+      .updateTable('sign_in')
+      .set({ signed_out: true, ended_at: toIso(context.clock.now()) })
+      .where('id', '=', holder.id)
+      .where('signed_out', '=', false)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) return;
+    // Also when they are off duty now: an earlier "on duty" may still be on its way.
+    await recordDuty(context, tx, technician, { on_duty: false, source: 'sign_out', occurred_at });
+    tx.announce({ kind: 'access', caller_id: technician.id });
+  });
+}

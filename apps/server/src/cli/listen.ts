@@ -1,0 +1,32 @@
+import type { AddressInfo } from 'node:net';
+import type { Subject } from '../app.ts';
+import type { Context } from '../context.ts';
+
+/** Serves until SIGINT or SIGTERM, and then closes the database. Gives the address to open. */
+export async function listen(context: Context, extra: Subject[] = []): Promise<string> {
+  const { HOST, PORT } = context.settings;
+  const { buildApp } = await import('../app.ts');
+  const app = await buildApp(context, extra);
+  const stop = (): Promise<void> => app.close().then(context.database.close);
+  try {
+    await app.listen({ host: HOST, port: PORT });
+  } catch (error) {
+    await stop();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${PORT} is in use. Choose another with PORT or --port.`);
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
+
+  const { address, port } = app.server.address() as AddressInfo;
+  const host = ['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : address;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
+}
+
+export function addressLines(url: string): string {
+  return [
+    `Listening on ${url}`,
+    `  Technician app  ${url}/`,
+    `  Dispatch desk   ${url}/desk`,
+    `  API reference   ${url}/api/v1/docs`,
+  ].join('\n');
+}

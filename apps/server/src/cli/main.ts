@@ -1,0 +1,18 @@
+import { Command } from 'commander';
+import { addCompanyCommand } from './company.ts';
+import { addKeyCommands } from './key.ts';
+import { addServeCommand } from './serve.ts';
+
+const program = new Command('field-repair')
+  .description(
+    'The server of Field Repair Dispatch. Every setting is also an environment variable.',
+  )
+  .showHelpAfterError();
+addServeCommand(program);
+addCompanyCommand(program);
+addKeyCommands(program);
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

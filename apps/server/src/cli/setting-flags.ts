@@ -1,0 +1,38 @@
+import type { Command } from 'commander';
+import type { Context } from '../context.ts';
+import { readSettings, settingsSchema, type Settings } from '../settings.ts';
+import { openContext } from '../system.ts';
+
+type Name = keyof Settings;
+
+export const ALL_SETTINGS = Object.keys(settingsSchema.shape) as Name[];
+export const STORE_SETTINGS: Name[] = ['DATA_DIR', 'DATABASE_URL'];
+
+const flagOf = (name: string): string => `--${name.toLowerCase().replaceAll('_', '-')}`;
+
+export function withSettingFlags(command: Command, names: Name[]): Command {
+  for (const name of names) {
+    command.option(`${flagOf(name)} <value>`, `${name}: ${settingsSchema.shape[name].description}`);
+  }
+  return command;
+}
+
+/** A flag wins over the environment. */
+export function settingsOf(command: Command, environment = process.env): Settings {
+  const flag = (name: Name): string | undefined => {
+    const option = command.options.find(({ long }) => long === flagOf(name));
+    return option && (command.getOptionValue(option.attributeName()) as string | undefined);
+  };
+  return readSettings(
+    Object.fromEntries(ALL_SETTINGS.map((name) => [name, flag(name) ?? environment[name]])),
+  );
+}
+
+/** For a command that does one thing to the store and ends. */
+export async function withStore(
+  command: Command,
+  work: (context: Context) => Promise<void>,
+): Promise<void> {
+  const context = await openContext(settingsOf(command));
+  await work(context).finally(context.database.close);
+}

@@ -1,0 +1,76 @@
+import { companySchema, textSchema, toIso, type Company } from '@field-repair/core';
+import { consoleLimits, type CompanyPatch } from '@field-repair/core/console';
+import * as z from 'zod';
+import type { CompanyScope, Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { columnsOf } from '../db/tables.ts';
+import { addKey } from './console-keys.ts';
+
+const companyColumns = columnsOf(companySchema);
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const newCompanySchema = z.object({
+  name: textSchema(consoleLimits.name),
+  timezone: z
+    .string()
+    .trim()
+    // Intl also takes abbreviations, and reads CST as Chicago.
+    .refine(
+      (zone) => /\/|^UTC$/i.test(zone) && isTimeZone(zone),
+      'must be an IANA time zone, such as Asia/Shanghai',
+    ),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine(
+      (code) => Intl.supportedValuesOf('currency').includes(code),
+      'must be an ISO 4217 code, such as CNY',
+    )
+    .default('CNY'),
+});
+
+export function addCompany(
+  context: Context,
+  fields: z.infer<typeof newCompanySchema>,
+): Promise<{ company: Company; console_key: string }> {
+  const { database, ids, clock } = context;
+  return database.db.transaction().execute(async (db) => {
+    const company = await db
+      .insertInto('company')
+      .values({ ...fields, id: ids.uuid(), created_at: toIso(clock.now()) })
+      .returning(companyColumns)
+      .executeTakeFirstOrThrow();
+    const { console_key } = await addKey(context, company.id, 'first key', db);
+    return { company, console_key };
+  });
+}
+
+export function listCompanies(db: Db): Promise<Company[]> {
+  return db.selectFrom('company').select(companyColumns).orderBy('created_at').execute();
+}
+
+export function loadCompany(db: Db, { company_id }: { company_id: string }): Promise<Company> {
+  return db
+    .selectFrom('company')
+    .select(companyColumns)
+    .where('id', '=', company_id)
+    .executeTakeFirstOrThrow();
+}
+
+export async function patchCompany(
+  { database }: Context,
+  { company_id }: CompanyScope,
+  patch: CompanyPatch,
+): Promise<void> {
+  if (Object.keys(patch).length === 0) return;
+  await database.db.updateTable('company').set(patch).where('id', '=', company_id).execute();
+  database.changes.publish({ kind: 'company', company_id });
+}

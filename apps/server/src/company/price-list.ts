@@ -1,0 +1,103 @@
+import { priceItemSchema, type PriceItem, type PriceList } from '@field-repair/core';
+import { consoleLimits, type NewPriceItem, type PriceItemPatch } from '@field-repair/core/console';
+import type { CompanyScope, Context, TechnicianScope } from '../context.ts';
+import type { Db, Tx } from '../db/database.ts';
+import { columnsOf } from '../db/tables.ts';
+import { notFound, Refusal } from '../refusal.ts';
+
+const RECENT_SETTLEMENTS = 30;
+const RECENT_LINES = 20;
+
+const itemColumns = columnsOf(priceItemSchema);
+
+export function listPriceItems(db: Db, { company_id }: CompanyScope): Promise<PriceItem[]> {
+  return db
+    .selectFrom('price_item')
+    .select(itemColumns)
+    .where('company_id', '=', company_id)
+    .orderBy('position')
+    .execute();
+}
+
+/** Most used first, each at the price it last had. */
+export async function recentLines(db: Db, scope: TechnicianScope): Promise<PriceList['recent']> {
+  const bills = await db
+    .selectFrom('settlement')
+    .select('items')
+    .where('technician_id', '=', scope.technician_id)
+    .orderBy('created_at', 'desc')
+    .limit(RECENT_SETTLEMENTS)
+    .execute();
+  const lines = new Map<string, { unit_price_cents: number; uses: number }>();
+  for (const { desc, unit_price_cents } of bills.flatMap((bill) => bill.items)) {
+    const line = lines.get(desc) ?? { unit_price_cents, uses: 0 };
+    lines.set(desc, { ...line, uses: line.uses + 1 });
+  }
+  return [...lines]
+    .sort(([, a], [, b]) => b.uses - a.uses)
+    .slice(0, RECENT_LINES)
+    .map(([desc, { unit_price_cents }]) => ({ desc, unit_price_cents }));
+}
+
+export async function addPriceItem(
+  { ids }: Context,
+  { db, rowLock, announce }: Tx,
+  { company_id }: CompanyScope,
+  fields: NewPriceItem,
+): Promise<{ item: PriceItem } | Refusal> {
+  await db
+    .selectFrom('company')
+    .select('id')
+    .where('id', '=', company_id)
+    .modifyEnd(rowLock)
+    .execute();
+  const { count, last } = await db
+    .selectFrom('price_item')
+    .select(({ fn }) => [fn.countAll<number>().as('count'), fn.max('position').as('last')])
+    .where('company_id', '=', company_id)
+    .executeTakeFirstOrThrow();
+  if (count >= consoleLimits.priceItems) {
+    return new Refusal('too_large', { detail: `A price list holds up to ${count} items` });
+  }
+  const item = { id: ids.uuid(), ...fields };
+  const position = (last ?? 0) + 1;
+  await db
+    .insertInto('price_item')
+    .values({ ...item, company_id, position })
+    .execute();
+  announce({ kind: 'company', company_id });
+  return { item };
+}
+
+export async function patchPriceItem(
+  { database }: Context,
+  { company_id }: CompanyScope,
+  id: string,
+  patch: PriceItemPatch,
+): Promise<{ item: PriceItem } | Refusal> {
+  const item = await database.db
+    .updateTable('price_item')
+    // Naming the id keeps an empty patch valid SQL.
+    .set({ ...patch, id })
+    .where('company_id', '=', company_id)
+    .where('id', '=', id)
+    .returning(itemColumns)
+    .executeTakeFirst();
+  if (!item) return notFound;
+  database.changes.publish({ kind: 'company', company_id });
+  return { item };
+}
+
+export async function deletePriceItem(
+  { database }: Context,
+  { company_id }: CompanyScope,
+  id: string,
+): Promise<void | Refusal> {
+  const { numDeletedRows } = await database.db
+    .deleteFrom('price_item')
+    .where('company_id', '=', company_id)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows === 0n) return notFound;
+  database.changes.publish({ kind: 'company', company_id });
+}

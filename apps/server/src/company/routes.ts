@@ -1,0 +1,84 @@
+import { priceListSchema } from '@field-repair/core';
+import {
+  companyPatchSchema,
+  companyReplySchema,
+  newPriceItemSchema,
+  priceItemPatchSchema,
+  priceItemReplySchema,
+  priceItemsReplySchema,
+} from '@field-repair/core/console';
+import type { Context } from '../context.ts';
+import type { Api } from '../http/api.ts';
+import { idParams } from '../http/routes.ts';
+import { once } from '../once.ts';
+import { servicesOf } from '../settings.ts';
+import { loadCompany, patchCompany } from './company.ts';
+import {
+  addPriceItem,
+  deletePriceItem,
+  listPriceItems,
+  patchPriceItem,
+  recentLines,
+} from './price-list.ts';
+
+export function companyRoutes(api: Api, context: Context): void {
+  const { db } = context.database;
+  const services = servicesOf(context.settings);
+
+  api.technician('GET /price-list', {
+    summary: "The company's prices and the caller's recent lines",
+    reply: priceListSchema,
+    handle: async ({ caller }) => ({
+      items: await listPriceItems(db, caller),
+      recent: await recentLines(db, caller),
+    }),
+  });
+
+  api.console('GET /company', {
+    summary: "The key's company",
+    reply: companyReplySchema,
+    handle: async ({ caller }) => ({ company: await loadCompany(db, caller), services }),
+  });
+
+  api.console('PATCH /company', {
+    summary: 'Change the name, the payment codes or how long pings are kept',
+    body: companyPatchSchema,
+    reply: companyReplySchema,
+    async handle({ caller, body }) {
+      await patchCompany(context, caller, body);
+      return { company: await loadCompany(db, caller), services };
+    },
+  });
+
+  api.console('GET /price-items', {
+    summary: 'The price list',
+    reply: priceItemsReplySchema,
+    handle: async ({ caller }) => ({ items: await listPriceItems(db, caller) }),
+  });
+
+  api.console('POST /price-items', {
+    summary: 'Add a part or a kind of labour',
+    action: true,
+    body: newPriceItemSchema,
+    status: 201,
+    reply: priceItemReplySchema,
+    handle: ({ caller, body, actionId: id }) =>
+      once(context, { caller_id: caller.company_id, id, identity: ['price_item', body] }, (tx) =>
+        addPriceItem(context, tx, caller, body),
+      ),
+  });
+
+  api.console('PATCH /price-items/:id', {
+    summary: 'Change a price item',
+    params: idParams,
+    body: priceItemPatchSchema,
+    reply: priceItemReplySchema,
+    handle: ({ caller, params, body }) => patchPriceItem(context, caller, params.id, body),
+  });
+
+  api.console('DELETE /price-items/:id', {
+    summary: 'Remove a price item; bills that used it keep their lines',
+    params: idParams,
+    handle: ({ caller, params }) => deletePriceItem(context, caller, params.id),
+  });
+}

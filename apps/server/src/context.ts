@@ -1,0 +1,38 @@
+import type { Logger } from 'pino';
+import type { PasswordHasher } from './auth/password-hasher.ts';
+import type { Database } from './db/database.ts';
+import type { Settings } from './settings.ts';
+import type { PhotoStore } from './storage/photo-store.ts';
+
+export type Cancel = () => void;
+
+export interface Clock {
+  now(): number;
+  after(ms: number, run: () => void): Cancel;
+}
+
+export interface Ids {
+  uuid(): string;
+  /** 256 unguessable bits, safe in a URL or a header. */
+  secret(): string;
+}
+
+/** All that the server takes from the world. Nothing else reads a clock or draws a random number. */
+export interface Context {
+  clock: Clock;
+  ids: Ids;
+  passwords: PasswordHasher;
+  database: Database;
+  photos: PhotoStore;
+  settings: Settings;
+  log: Logger;
+}
+
+export interface CompanyScope {
+  company_id: string;
+  timezone: string;
+}
+
+export interface TechnicianScope extends CompanyScope {
+  technician_id: string;
+}

@@ -1,0 +1,67 @@
+import type { Kysely, RawBuilder } from 'kysely';
+import { Refusal } from '../refusal.ts';
+import type { Change, ChangeFeed } from './changes.ts';
+import type { StorePings } from './ping-batch.ts';
+import type { Schema, Tables } from './tables.ts';
+
+export type Db = Kysely<Schema>;
+
+export type ColumnTypes = Record<'uuid' | 'time' | 'date' | 'json' | 'serialKey', string> & {
+  /** The id column and the key of a table that is found only by other columns. */
+  unindexedSerial: string;
+};
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  kind: 'sqlite' | 'postgres';
+  db: Db;
+  types: ColumnTypes;
+  /** Ends a select whose rows must not change before the commit. */
+  rowLock: RawBuilder<unknown>;
+  /** Keeps other processes' migrations out until this transaction ends. */
+  lockSchema: (db: Db) => Promise<unknown>;
+  isDuplicate: (error: unknown) => boolean;
+  storePings: StorePings;
+  /** How many calls of `storePings` are worth running at once. */
+  pingWriters: number;
+  changes: ChangeFeed;
+  close: () => Promise<void>;
+}
+
+export interface Tx {
+  /** Inside a transaction use only this: SQLite has one connection, and the transaction holds it. */
+  db: Db;
+  rowLock: Engine['rowLock'];
+  /** Published after the commit, and not at all without one. */
+  announce: (change: Change) => void;
+}
+
+export interface Database extends Engine {
+  store: Tables['store'];
+  /** Commits unless `work` throws or returns a refusal. A duplicate key is `already_exists`. */
+  transact: <T>(work: (tx: Tx) => Promise<T | Refusal>) => Promise<T | Refusal>;
+}
+
+/** Kysely rolls back only on a throw. */
+const ROLL_BACK = new Error('The transaction was refused');
+
+export function transactOn({ db, rowLock, changes, isDuplicate }: Engine): Database['transact'] {
+  return async (work) => {
+    const announced: Change[] = [];
+    let refusal: Refusal | undefined;
+    try {
+      const result = await db.transaction().execute(async (db) => {
+        const result = await work({ db, rowLock, announce: (change) => announced.push(change) });
+        if (!(result instanceof Refusal)) return result;
+        refusal = result;
+        throw ROLL_BACK;
+      });
+      for (const change of announced) changes.publish(change);
+      return result;
+    } catch (error) {
+      if (refusal) return refusal;
+      if (isDuplicate(error)) return new Refusal('already_exists');
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,126 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import { Kysely, sql, SqliteDialect, type SqliteStatement } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { Outage } from '../refusal.ts';
+import { localChangeFeed } from './changes.ts';
+import type { Engine } from './database.ts';
+import { sqlitePingWriter } from './sqlite-pings.ts';
+import type { Schema } from './tables.ts';
+
+type Row = Record<string, unknown>;
+
+const JSON_TYPE = 'json_text';
+const OUTAGE = /^SQLITE_(?:BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
+
+function codeOf(error: unknown): string {
+  return error instanceof Sqlite.SqliteError ? error.code : '';
+}
+
+function guarded<T>(run: () => T): T {
+  try {
+    return run();
+  } catch (error) {
+    throw OUTAGE.test(codeOf(error)) ? new Outage('The database', error) : error;
+  }
+}
+
+/** SQLite has no booleans or JSON, so values are converted by their column's declared type. */
+function converting(statement: Sqlite.Statement<unknown[], Row>): SqliteStatement {
+  const named = (type: string): string[] =>
+    (statement.reader ? statement.columns() : [])
+      .filter((column) => column.type?.toLowerCase() === type)
+      .map((column) => column.name);
+  const booleans = named('boolean');
+  const documents = named(JSON_TYPE);
+  const bound = (values: readonly unknown[]): unknown[] =>
+    values.map((value) => (typeof value === 'boolean' ? Number(value) : value));
+  const all = (values: readonly unknown[]): Row[] => {
+    const rows = guarded(() => statement.all(bound(values)));
+    for (const row of rows) {
+      for (const name of booleans) if (row[name] !== null) row[name] = row[name] === 1;
+      for (const name of documents) row[name] &&= JSON.parse(row[name] as string);
+    }
+    return rows;
+  };
+  return {
+    reader: statement.reader,
+    all,
+    run: (values) => guarded(() => statement.run(bound(values))),
+    iterate: (values) => all(values).values(),
+  };
+}
+
+/** Unlike other statements, this one does not wait for a process that is opening the same file. */
+async function useWriteAheadLog(file: Sqlite.Database, triesLeft = 100): Promise<void> {
+  try {
+    file.pragma('journal_mode = WAL');
+  } catch (error) {
+    if (!codeOf(error).startsWith('SQLITE_BUSY') || triesLeft === 0) throw error;
+    await sleep(50);
+    await useWriteAheadLog(file, triesLeft - 1);
+  }
+}
+
+export async function openSqlite(path: string): Promise<Engine> {
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  await writeFile(path, '', { flag: 'a', mode: 0o600 });
+  const file = new Sqlite(path);
+  await useWriteAheadLog(file);
+  return sqliteEngine(file);
+}
+
+export function sqliteEngine(file: Sqlite.Database): Engine {
+  // The default in WAL mode would let a power cut undo acknowledged commits.
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 500,
+    // Taking the write lock at the start does the work of every row lock.
+    memoMethod: (text) =>
+      converting(guarded(() => file.prepare(text === 'begin' ? 'begin immediate' : text))),
+  });
+  const db = new Kysely<Schema>({
+    dialect: new SqliteDialect({
+      database: {
+        prepare: (text) => statements.memo(text),
+        close: () => file.close(),
+        get inTransaction() {
+          return file.inTransaction;
+        },
+      },
+    }),
+  });
+
+  let writePings: ReturnType<typeof sqlitePingWriter> | undefined;
+  return {
+    kind: 'sqlite',
+    db,
+    types: {
+      uuid: 'text',
+      time: 'text',
+      date: 'text',
+      json: JSON_TYPE,
+      serialKey: 'integer primary key',
+      unindexedSerial: 'integer primary key',
+    },
+    rowLock: sql``,
+    lockSchema: () => Promise.resolve(),
+    isDuplicate: (error) => /^SQLITE_CONSTRAINT_(?:UNIQUE|PRIMARYKEY)/.test(codeOf(error)),
+    // Holding Kysely's connection keeps this out of another request's open transaction.
+    storePings: (group, receivedAt) =>
+      db
+        .connection()
+        .execute(() =>
+          Promise.resolve(
+            guarded(() => (writePings ??= sqlitePingWriter(file))(group, receivedAt)),
+          ),
+        ),
+    pingWriters: 1,
+    changes: localChangeFeed(),
+    close: () => db.destroy(),
+  };
+}

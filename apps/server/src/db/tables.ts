@@ -1,0 +1,149 @@
+import type {
+  Company,
+  Correction,
+  DutyChange,
+  Item,
+  Order,
+  OrderEvent,
+  PaidMethod,
+  PaymentChannel,
+  PhotoSize,
+  Position,
+  PriceItem,
+  Settlement,
+  SettlementPhoto,
+  Signature,
+  StoredPing,
+  Technician,
+} from '@field-repair/core';
+import type { DailyStat, UnappliedSettlement } from '@field-repair/core/console';
+import type { ColumnType, Generated } from 'kysely';
+
+/** Read parsed, written as text. */
+type Json<T> = ColumnType<T, string | Extract<T, null>, string | Extract<T, null>>;
+
+type Bill = Omit<Settlement, 'items' | 'signature' | 'photos' | 'corrections'> & {
+  technician_id: string;
+  items: Json<Item[]>;
+  signature: Json<Signature | null>;
+  received_at: string;
+};
+type BillPhoto = SettlementPhoto & { settlement_id: string };
+
+/** What the server remembers of an order beyond its wire shape. */
+export interface OrderMarks {
+  /** The first event that the present technician may see. */
+  assigned_version: number;
+  /** No step can be earlier: the technician's previous step, or their assignment. */
+  last_step_at: string;
+}
+
+/** Worked out from the order by the rule book on every write, so that queries need only an index. */
+export interface OrderKeys {
+  is_open: boolean;
+  is_outstanding: boolean;
+  kept_until: string;
+  settled_date: string | null;
+  collected_date: string | null;
+  work_ms: number | null;
+  search_text: string;
+  customer_key: string | null;
+}
+
+/** On both databases, times are read and written as UTC ISO strings and dates as YYYY-MM-DD. */
+export interface Tables {
+  store: { schema_version: number; store_epoch: string; token_secret: string };
+  company: Company & { created_at: string };
+  console_key: {
+    id: string;
+    company_id: string;
+    name: string;
+    key_hash: string;
+    created_at: string;
+    revoked_at: string | null;
+  };
+  price_item: PriceItem & { company_id: string; position: number };
+  account: { id: string; phone: string | null; email: string | null; password_hash: string };
+  sign_in: {
+    id: string;
+    account_id: string;
+    refresh_hash: string;
+    created_at: string;
+    expires_at: string;
+    /** By sign-out, a new password or deactivation. */
+    ended_at: string | null;
+    signed_out: boolean;
+  };
+  lockout: { name_hash: string; failures: number; last_failure_at: string };
+  technician: Technician & { orders_stamp: number; created_at: string };
+  duty_change: DutyChange & { id: Generated<number>; technician_id: string; received_at: string };
+  location_ping: StoredPing & { id: Generated<number>; technician_id: string };
+  technician_position: Position & { technician_id: string };
+  order_counter: { company_id: string; date: string; last_number: number };
+  work_order: Omit<Order, 'open_note'> & { open_note: Json<Order['open_note']> } & OrderMarks &
+    OrderKeys;
+  order_event: Omit<OrderEvent, 'id' | 'payload'> & {
+    id: Generated<number>;
+    payload: Json<OrderEvent['payload']>;
+  };
+  action: { caller_id: string; id: string; fingerprint: string; reply: string; created_at: string };
+  staged_photo: PhotoSize & {
+    technician_id: string;
+    order_id: string;
+    id: string;
+    storage_path: string;
+    created_at: string;
+  };
+  settlement: Bill;
+  settlement_photo: BillPhoto;
+  settlement_correction: Correction & { order_id: string; version: number };
+  settlement_collection: {
+    order_id: string;
+    payment_method: PaidMethod;
+    payment_channel: PaymentChannel | null;
+    /** Null when the desk took the money. */
+    technician_id: string | null;
+    created_at: string;
+  };
+  unapplied_settlement: Bill & { company_id: string; state: UnappliedSettlement['state'] };
+  unapplied_photo: BillPhoto;
+}
+
+export interface Schema extends Tables {
+  daily_stat: DailyStat & { company_id: string };
+}
+
+/** Every table, each after those that it refers to. */
+export const tableNames = Object.keys({
+  store: true,
+  company: true,
+  console_key: true,
+  price_item: true,
+  account: true,
+  sign_in: true,
+  lockout: true,
+  technician: true,
+  duty_change: true,
+  location_ping: true,
+  technician_position: true,
+  order_counter: true,
+  work_order: true,
+  order_event: true,
+  action: true,
+  staged_photo: true,
+  settlement: true,
+  settlement_photo: true,
+  settlement_correction: true,
+  settlement_collection: true,
+  unapplied_settlement: true,
+  unapplied_photo: true,
+} satisfies Record<keyof Tables, true>) as (keyof Tables)[];
+
+export function jsonOrNull(value: object | null): string | null {
+  return value && JSON.stringify(value);
+}
+
+/** A wire shape's field names are its table's column names. */
+export function columnsOf<Shape extends object>(schema: { shape: Shape }): (keyof Shape)[] {
+  return Object.keys(schema.shape) as (keyof Shape)[];
+}

@@ -1,0 +1,70 @@
+import compress from '@fastify/compress';
+import cors, { type FastifyCorsOptions } from '@fastify/cors';
+import { SERVER_TIME_HEADER } from '@field-repair/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type * as z from 'zod';
+import type { Clock } from '../context.ts';
+import { sendError, validate } from './problems.ts';
+
+/** Room for a full batch of pings, or a 50-line bill with the longest signature. */
+export const JSON_BODY_BYTES = 256 * 1024;
+
+/** Less than this fits one packet anyway. */
+const COMPRESS_FROM_BYTES = 1024;
+
+export function isApi({ url }: FastifyRequest): boolean {
+  return /^\/(?:api|healthz)(?:[/?]|$)/.test(url);
+}
+
+/** Any origin may call: the API takes a bearer token and no cookie, so a page gains nothing. */
+const openToAll: FastifyCorsOptions = {
+  origin: '*',
+  methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  exposedHeaders: [SERVER_TIME_HEADER, 'etag', 'retry-after'],
+  maxAge: 86_400,
+  strictPreflight: false,
+};
+
+/** Phones and the server's own pages are spared the CORS headers, which would ride on every ping. */
+function corsFor(request: FastifyRequest): FastifyCorsOptions {
+  const { origin } = request.headers;
+  const isForeign = origin !== undefined && origin !== `${request.protocol}://${request.host}`;
+  return isForeign && isApi(request) ? openToAll : { origin: false };
+}
+
+/** What holds for every API call: how it is read, checked, refused, stamped and compressed. */
+export async function applyConventions(app: FastifyInstance, clock: Clock): Promise<void> {
+  app.decorateRequest('caller', null);
+  app.setErrorHandler(sendError);
+  app.setValidatorCompiler<z.ZodType>(
+    ({ schema, httpPart = 'request' }) =>
+      (given) =>
+        validate(schema, httpPart, given),
+  );
+  // Replies are typed by their schemas, and the tests check each against its schema.
+  app.setSerializerCompiler(() => JSON.stringify);
+
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) =>
+      text === '' ? done(null, undefined) : void parseJson(request, text, done),
+  );
+
+  app.addHook('onSend', (request, reply, payload, done) => {
+    if (isApi(request)) reply.header(SERVER_TIME_HEADER, clock.now());
+    done(null, payload);
+  });
+  await app.register(cors, { delegator: (request, done) => done(null, corsFor(request)) });
+}
+
+/** For the routes that are added after this. */
+export async function compressReplies(app: FastifyInstance): Promise<void> {
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
+  });
+}

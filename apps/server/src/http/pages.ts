@@ -1,0 +1,46 @@
+import { existsSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import serveFiles from '@fastify/static';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { notFound, Refusal } from '../refusal.ts';
+import { isApi } from './conventions.ts';
+import { sendRefusal } from './problems.ts';
+
+/** Metro and Workbox put a hexadecimal hash in a name; Vite ends one in assets/ with 8 characters. */
+const HASHED = /[.-][0-9a-f]{8,}[.@]|^assets[/\\][^/\\]+-[\w-]{8}\.\w+(?:\.br|\.gz)?$/;
+
+/** An address inside the single-page app, as opposed to a file that is missing. */
+function isScreen(request: FastifyRequest): boolean {
+  const isRead = request.method === 'GET' || request.method === 'HEAD';
+  return isRead && !isApi(request) && !/^[^?]*\.\w+(?:\?|$)/.test(request.url);
+}
+
+/** Serves a built single-page app from `root`, under `prefix`. */
+export async function servePages(
+  app: FastifyInstance,
+  prefix: string,
+  root: string,
+): Promise<void> {
+  const notBuilt = new Refusal('not_found', { detail: 'This page is not built: npm run build' });
+  await app.register(
+    async (pages) => {
+      await pages.register(serveFiles, {
+        root,
+        preCompressed: true,
+        dotfiles: 'ignore',
+        cacheControl: false,
+        suppressWarning: true,
+        setHeaders(reply, path) {
+          const isHashed = HASHED.test(relative(root, path));
+          reply.header('cache-control', isHashed ? 'max-age=31536000, immutable' : 'no-cache');
+        },
+      });
+      pages.setNotFoundHandler((request, reply) => {
+        if (!isScreen(request)) return sendRefusal(reply, notFound);
+        if (!existsSync(join(root, 'index.html'))) return sendRefusal(reply, notBuilt);
+        return reply.code(200).sendFile('index.html');
+      });
+    },
+    { prefix },
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  orderEventSchema,
+  orderSchema,
+  searchTerms,
+  type Order,
+  type OrderDetail,
+} from '@field-repair/core';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Db, Tx } from '../db/database.ts';
+import { columnsOf, type OrderMarks, type Schema } from '../db/tables.ts';
+import { loadSettlement } from '../settlements/settlement.ts';
+
+/** A technician sees their own orders; the console sees the company's. */
+export type OrderScope = { company_id: string; technician_id?: string };
+
+export interface StoredOrder {
+  order: Order;
+  marks: OrderMarks;
+}
+
+const orderColumns = columnsOf(orderSchema);
+const eventColumns = columnsOf(orderEventSchema);
+
+// Written exactly as in the partial indexes, which a bound parameter would not match.
+export const IS_OPEN = sql<boolean>`is_open`;
+export const IS_OUTSTANDING = sql<boolean>`is_outstanding`;
+
+/** A foreign key holds an order's technician to its company, so the one id is the whole scope. */
+export function inScope({ company_id, technician_id }: OrderScope): Expression<SqlBool> {
+  return technician_id ? sql`technician_id = ${technician_id}` : sql`company_id = ${company_id}`;
+}
+
+export function ordersOf(
+  db: Db,
+  scope: OrderScope,
+): SelectQueryBuilder<Schema, 'work_order', Order> {
+  return db.selectFrom('work_order').select(orderColumns).where(inScope(scope));
+}
+
+export function matching(query: string): Expression<SqlBool> {
+  const tests = searchTerms(query).map(
+    (term) => sql`search_text like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
+  );
+  return tests.length > 0 ? sql`${sql.join(tests, sql` and `)}` : sql`true`;
+}
+
+export async function findOrder(
+  db: Db,
+  scope: OrderScope,
+  id: string,
+  rowLock?: Tx['rowLock'],
+): Promise<StoredOrder | undefined> {
+  const row = await ordersOf(db, scope)
+    .select(['assigned_version', 'last_step_at'])
+    .where('id', '=', id)
+    .$call((query) => (rowLock ? query.modifyEnd(rowLock) : query))
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { assigned_version, last_step_at, ...order } = row;
+  return { order, marks: { assigned_version, last_step_at } };
+}
+
+export function lockOrder(tx: Tx, scope: OrderScope, id: string): Promise<StoredOrder | undefined> {
+  return findOrder(tx.db, scope, id, tx.rowLock);
+}
+
+/** History only grows, so stopping at the order's version gives one consistent picture. */
+export async function detailOf(db: Db, order: Order, fromVersion = 1): Promise<OrderDetail> {
+  return {
+    order,
+    events: await db
+      .selectFrom('order_event')
+      .select(eventColumns)
+      .where('order_id', '=', order.id)
+      .where('version', '>=', fromVersion)
+      .where('version', '<=', order.version)
+      .orderBy('version')
+      .execute(),
+    settlement: order.status === 'settled' ? await loadSettlement(db, order) : null,
+  };
+}
+
+/** When the order was first given to this technician, if it ever was. */
+export async function firstAssignedAt(
+  db: Db,
+  { technician_id }: { technician_id: string },
+  orderId: string,
+): Promise<string | undefined> {
+  const event = await db
+    .selectFrom('order_event')
+    .select('at')
+    .where('order_id', '=', orderId)
+    .where('type', '=', 'assign')
+    .where('technician_id', '=', technician_id)
+    .orderBy('version')
+    .limit(1)
+    .executeTakeFirst();
+  return event?.at;
+}

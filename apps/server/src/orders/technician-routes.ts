@@ -1,0 +1,83 @@
+import {
+  orderReplySchema,
+  ordersReplySchema,
+  ownOrderDetailSchema,
+  searchQuerySchema,
+  searchReplySchema,
+  transitionBodySchema,
+  type Order,
+} from '@field-repair/core';
+import type { Context, TechnicianScope } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import type { Api } from '../http/api.ts';
+import { idParams } from '../http/routes.ts';
+import { notFound } from '../refusal.ts';
+import { customerKey } from './order-row.ts';
+import { createOwnList } from './own-list.ts';
+import { detailOf, findOrder, matching, ordersOf } from './queries.ts';
+import { takeStep } from './steps.ts';
+
+const SEARCH_RESULTS = 50;
+const EARLIER_VISITS = 20;
+
+async function earlierVisits(db: Db, scope: TechnicianScope, order: Order): Promise<Order[]> {
+  const key = customerKey(order);
+  if (!key) return [];
+  return ordersOf(db, scope)
+    .where('customer_key', '=', key)
+    .where('settled_at', order.settled_at ? '<=' : 'is not', order.settled_at)
+    .where('id', '!=', order.id)
+    .orderBy('settled_at', 'desc')
+    .limit(EARLIER_VISITS)
+    .execute();
+}
+
+export function technicianOrderRoutes(api: Api, context: Context): void {
+  const { db } = context.database;
+  const ownList = createOwnList(context);
+
+  api.technician('GET /orders', {
+    summary: 'All that the phone holds; answers If-None-Match with 304',
+    reply: ordersReplySchema,
+    handle: ({ caller, request }) => ownList(caller, request.headers['if-none-match']),
+  });
+
+  api.technician('GET /orders/search', {
+    summary: "Find among the caller's own orders of any age, newest first",
+    query: searchQuerySchema,
+    reply: searchReplySchema,
+    handle: async ({ caller, query }) => ({
+      orders: await ordersOf(db, caller)
+        .where('status', '!=', 'declined')
+        .where(matching(query.q))
+        .orderBy('created_at', 'desc')
+        .orderBy('number', 'desc')
+        .limit(SEARCH_RESULTS)
+        .execute(),
+    }),
+  });
+
+  api.technician('GET /orders/:id', {
+    summary: "An order, its events since the caller's assignment, and its settlement",
+    params: idParams,
+    reply: ownOrderDetailSchema,
+    async handle({ caller, params }) {
+      const found = await findOrder(db, caller, params.id);
+      if (!found) return notFound;
+      return {
+        ...(await detailOf(db, found.order, found.marks.assigned_version)),
+        earlier_visits: await earlierVisits(db, caller, found.order),
+      };
+    },
+  });
+
+  api.technician('POST /orders/:id/transition', {
+    summary: 'Accept, decline, start, revise the estimate, tell dispatch, or collect a bill',
+    action: true,
+    params: idParams,
+    body: transitionBodySchema,
+    reply: orderReplySchema,
+    handle: ({ caller, params, body, actionId }) =>
+      takeStep(context, caller, params.id, body, actionId),
+  });
+}

@@ -1,0 +1,92 @@
+import {
+  csvQuerySchema,
+  ledgerSchema,
+  settlementsQuerySchema,
+  unappliedDecisionSchema,
+  unappliedListSchema,
+} from '@field-repair/core/console';
+import { loadCompany } from '../company/company.ts';
+import type { Context } from '../context.ts';
+import type { Api } from '../http/api.ts';
+import { pageOf, readCursor } from '../http/paging.ts';
+import { Content, idParams } from '../http/routes.ts';
+import { orderCursorSchema } from '../orders/console-list.ts';
+import { Refusal } from '../refusal.ts';
+import { daysOf } from '../stats/figures.ts';
+import { CSV_PAGE, settlementsCsv } from './csv.ts';
+import { ledgerKey, ledgerOf } from './ledger.ts';
+import { JPEG, photoParams, settlementPhoto, unappliedPhoto } from './photo-files.ts';
+import { decideUnapplied, listUnapplied } from './unapplied.ts';
+
+export function consoleSettlementRoutes(api: Api, context: Context): void {
+  const { db } = context.database;
+
+  api.console('GET /orders/:id/settlement/photos/:n', {
+    summary: 'A settlement photo, as uploaded',
+    params: photoParams,
+    produces: JPEG,
+    handle: ({ caller, params }) => settlementPhoto(context, caller, params),
+  });
+
+  api.console('GET /settlements', {
+    summary: 'The settlements of a range of days, oldest first',
+    query: settlementsQuerySchema,
+    reply: ledgerSchema,
+    async handle({ caller, query }) {
+      const after = readCursor(query.cursor, orderCursorSchema);
+      if (after instanceof Refusal) return after;
+      const found = await ledgerOf(
+        db,
+        caller,
+        daysOf(context, caller, query),
+        query.limit + 1,
+        after,
+      );
+      const { rows, next_cursor } = pageOf(found, query.limit, ledgerKey);
+      return { settlements: rows, next_cursor };
+    },
+  });
+
+  api.console('GET /settlements.csv', {
+    summary: 'The same as a spreadsheet, whole',
+    query: csvQuerySchema,
+    produces: 'text/csv',
+    async handle({ caller, query }) {
+      const days = daysOf(context, caller, query);
+      const csv = await settlementsCsv(await loadCompany(db, caller), query.lang, (after) =>
+        ledgerOf(db, caller, days, CSV_PAGE, after),
+      );
+      return new Content(csv, {
+        'content-type': 'text/csv; charset=utf-8',
+        'content-disposition': `attachment; filename="settlements_${days.from}_${days.to}.csv"`,
+      });
+    },
+  });
+
+  api.console('GET /unapplied-settlements', {
+    summary: 'Bills that wait for a decision, oldest first',
+    reply: unappliedListSchema,
+    handle: async ({ caller }) => ({ settlements: await listUnapplied(db, caller) }),
+  });
+
+  api.console('GET /unapplied-settlements/:id/photos/:n', {
+    summary: 'A photo of an unapplied settlement',
+    params: photoParams,
+    produces: JPEG,
+    handle: ({ caller, params }) => unappliedPhoto(context, caller, params),
+  });
+
+  api.console('POST /unapplied-settlements/:id/apply', {
+    summary: 'Settle its order, if that has no settlement, for its sender; safe to repeat',
+    params: idParams,
+    reply: unappliedDecisionSchema,
+    handle: ({ caller, params }) => decideUnapplied(context, caller, params.id, 'applied'),
+  });
+
+  api.console('POST /unapplied-settlements/:id/dismiss', {
+    summary: 'Take it off the list, keeping the record; safe to repeat',
+    params: idParams,
+    reply: unappliedDecisionSchema,
+    handle: ({ caller, params }) => decideUnapplied(context, caller, params.id, 'dismissed'),
+  });
+}

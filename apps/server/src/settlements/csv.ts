@@ -1,0 +1,85 @@
+import { Readable } from 'node:stream';
+import { localDateTime, plainAmount, type Company } from '@field-repair/core';
+import type { LedgerEntry } from '@field-repair/core/console';
+import { stringify } from 'csv-stringify/sync';
+import { ledgerKey, type LedgerKey } from './ledger.ts';
+
+export const CSV_PAGE = 500;
+
+type Language = 'en' | 'zh';
+type Words = Record<Language, string>;
+
+const ways: Record<string, Words> = {
+  cash: { en: 'cash', zh: '现金' },
+  transfer: { en: 'transfer', zh: '转账' },
+  card: { en: 'card', zh: '刷卡' },
+  unpaid: { en: 'unpaid', zh: '未付款' },
+  wechat: { en: 'WeChat Pay', zh: '微信支付' },
+  alipay: { en: 'Alipay', zh: '支付宝' },
+};
+
+/** Excel would read these as numbers or dates, and drop a leading 0. A trailing tab keeps them text. */
+function asText(value: string): string {
+  return /^[\d\s+\-./:eE()]+$/.test(value) ? `${value}\t` : value;
+}
+
+function columnsFor(
+  { currency, timezone }: Company,
+  language: Language,
+): (Words & { cell: (entry: LedgerEntry) => string })[] {
+  const amount = (cents: number): string => plainAmount(cents, currency);
+  const way = (name: string | null): string => ways[name ?? '']?.[language] ?? '';
+  const local = (at: string | null): string => (at ? localDateTime(Date.parse(at), timezone) : '');
+  const lines = ({ items }: LedgerEntry): string =>
+    items.map((item) => `${item.desc} ${item.qty} × ${amount(item.unit_price_cents)}`).join('\n');
+  return [
+    { en: 'Date', zh: '日期', cell: (entry) => entry.date },
+    { en: 'Time', zh: '时间', cell: (entry) => local(entry.created_at).slice(11) },
+    { en: 'Order', zh: '工单号', cell: (entry) => asText(entry.number) },
+    { en: 'Technician', zh: '师傅', cell: (entry) => entry.technician_name },
+    { en: 'Customer', zh: '客户', cell: (entry) => entry.customer_name },
+    { en: 'Phone', zh: '电话', cell: (entry) => asText(entry.customer_phone) },
+    { en: 'Lines', zh: '明细', cell: lines },
+    { en: 'Total', zh: '金额', cell: (entry) => amount(entry.total_cents) },
+    { en: 'Original total', zh: '更正前金额', cell: (entry) => amount(entry.original_total_cents) },
+    { en: 'Currency', zh: '币种', cell: () => currency },
+    { en: 'Method', zh: '付款方式', cell: (entry) => way(entry.payment_method) },
+    {
+      en: 'Channel',
+      zh: '渠道',
+      cell: (entry) => way(entry.payment_channel ?? entry.collected_channel),
+    },
+    { en: 'Collected on', zh: '补收日期', cell: (entry) => local(entry.collected_at).slice(0, 10) },
+    { en: 'Collected by', zh: '补收方式', cell: (entry) => way(entry.collected_method) },
+    { en: 'Notes', zh: '备注', cell: (entry) => asText(entry.notes) },
+  ];
+}
+
+/** A page at a time, as the reader takes it. The byte order mark tells Excel that it is UTF-8. */
+export async function settlementsCsv(
+  company: Company,
+  language: Language,
+  loadPage: (after?: LedgerKey) => Promise<LedgerEntry[]>,
+): Promise<Readable> {
+  const columns = columnsFor(company, language);
+  // Quoting a semicolon or tab keeps a cell whole where Excel splits on those.
+  const format = {
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[;\t\r\n]/,
+  } as const;
+  // Loaded before the reply starts, while a failure can still be a 503.
+  let page = await loadPage();
+
+  async function* text(): AsyncGenerator<string> {
+    yield stringify([columns.map((column) => column[language])], { ...format, bom: true });
+    for (let last = page.at(-1); last; last = page.at(-1)) {
+      yield stringify(
+        page.map((entry) => columns.map(({ cell }) => cell(entry))),
+        format,
+      );
+      page = page.length < CSV_PAGE ? [] : await loadPage(ledgerKey(last));
+    }
+  }
+  return Readable.from(text(), { objectMode: false });
+}

@@ -1,0 +1,46 @@
+import { localDate } from '@field-repair/core';
+import type { LedgerEntry } from '@field-repair/core/console';
+import { sql } from 'kysely';
+import type { CompanyScope } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import type { Days } from '../stats/figures.ts';
+
+export type LedgerKey = [settledAt: string, orderNumber: string];
+
+export function ledgerKey(entry: LedgerEntry): LedgerKey {
+  return [entry.created_at, entry.number];
+}
+
+/** Oldest first, starting after the entry with the key `after`. */
+export function ledgerOf(
+  db: Db,
+  { company_id, timezone }: CompanyScope,
+  { from, to }: Days,
+  limit: number,
+  after?: LedgerKey,
+): Promise<LedgerEntry[]> {
+  const afterDate = after && localDate(Date.parse(after[0]), timezone);
+  // One lower bound, so that the index is entered at the cursor and not at the range's first day.
+  const start =
+    after && afterDate && afterDate >= from
+      ? sql<boolean>`(settled_date, settled_at, number) > (${sql.join([afterDate, ...after])})`
+      : sql<boolean>`settled_date >= ${from}`;
+  return db
+    .selectFrom('work_order as o')
+    .innerJoin('settlement as s', 's.order_id', 'o.id')
+    .innerJoin('technician as t', 't.id', 's.technician_id')
+    .select(['s.id', 's.order_id', 's.technician_id', 's.items', 's.notes', 's.created_at'])
+    .select(['s.payment_method', 's.payment_channel', 's.total_cents as original_total_cents'])
+    .select(['o.number', 'o.customer_name', 'o.customer_phone', 'o.total_cents'])
+    .select(['o.collected_at', 'o.collected_method', 'o.collected_channel'])
+    .select(['o.settled_date as date', 't.display_name as technician_name'])
+    .where('o.company_id', '=', company_id)
+    .where(start)
+    .where('settled_date', '<=', to)
+    .orderBy('settled_date')
+    .orderBy('settled_at')
+    .orderBy('number')
+    .limit(limit)
+    .$narrowType<{ date: string; total_cents: number }>()
+    .execute();
+}

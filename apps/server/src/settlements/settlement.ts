@@ -1,0 +1,100 @@
+import {
+  correctionSchema,
+  settlementPhotoSchema,
+  settlementSchema,
+  totalCents,
+  type Collection,
+  type Order,
+  type Settlement,
+  type SettlementInput,
+  type SettlementPhoto,
+} from '@field-repair/core';
+import type { Insertable } from 'kysely';
+import type { Db, Tx } from '../db/database.ts';
+import { columnsOf, jsonOrNull, type Tables } from '../db/tables.ts';
+
+/** What a settlement and an unapplied one both hold. */
+export type Bill = Omit<Settlement, 'corrections'>;
+
+export const billColumns = columnsOf(settlementSchema.omit({ photos: true, corrections: true }));
+export const photoColumns = columnsOf(settlementPhotoSchema);
+
+export function billOf(
+  { photo_ids, ...input }: SettlementInput,
+  stamp: Pick<Bill, 'id' | 'order_id' | 'created_at' | 'photos'>,
+): Bill {
+  return { ...stamp, ...input, total_cents: totalCents(input.items) };
+}
+
+export function billRow(
+  { photos, ...bill }: Bill,
+  technician_id: string,
+  received_at: string,
+): Insertable<Tables['settlement']> {
+  const documents = { items: JSON.stringify(bill.items), signature: jsonOrNull(bill.signature) };
+  return { ...bill, ...documents, technician_id, received_at };
+}
+
+export async function addPhotoRows(
+  { db }: Tx,
+  table: 'settlement_photo' | 'unapplied_photo',
+  { id, photos }: Bill,
+): Promise<void> {
+  if (photos.length === 0) return;
+  const rows = photos.map((photo) => ({ ...photo, settlement_id: id }));
+  await db.insertInto(table).values(rows).execute();
+}
+
+/** The payload of the `settle` event: the rest is in the settlement. */
+export function settlePayload({ id, total_cents, payment_method, payment_channel }: Bill): object {
+  return { settlement_id: id, total_cents, payment_method, payment_channel };
+}
+
+export async function addSettlement(
+  tx: Tx,
+  bill: Bill,
+  technicianId: string,
+  now: string,
+): Promise<void> {
+  await tx.db
+    .insertInto('settlement')
+    .values(billRow(bill, technicianId, now))
+    .execute();
+  await addPhotoRows(tx, 'settlement_photo', bill);
+}
+
+export async function addCollection(
+  { db }: Tx,
+  order_id: string,
+  { payment_method, payment_channel }: Collection,
+  created_at: string,
+  technician_id: string | null,
+): Promise<void> {
+  await db
+    .insertInto('settlement_collection')
+    .values({ order_id, payment_method, payment_channel, technician_id, created_at })
+    .execute();
+}
+
+/** Of a settled order, with the corrections up to that order's version. */
+export async function loadSettlement(db: Db, order: Order): Promise<Settlement> {
+  const bill = await db
+    .selectFrom('settlement')
+    .select(billColumns)
+    .where('order_id', '=', order.id)
+    .executeTakeFirstOrThrow();
+  const photos: SettlementPhoto[] = await db
+    .selectFrom('settlement_photo')
+    .select(photoColumns)
+    .where('settlement_id', '=', bill.id)
+    .orderBy('position')
+    .execute();
+  const corrections = await db
+    .selectFrom('settlement_correction')
+    .select(columnsOf(correctionSchema))
+    .where('order_id', '=', order.id)
+    .where('version', '<=', order.version)
+    .orderBy('version')
+    .execute();
+  return { ...bill, photos, corrections };
+}

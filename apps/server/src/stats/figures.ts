@@ -1,0 +1,99 @@
+import { localDate, type DailyFigures, type LocalDate } from '@field-repair/core';
+import type { DailyStat, DateRange, TechnicianTotals } from '@field-repair/core/console';
+import { sql } from 'kysely';
+import type { CompanyScope, Context, TechnicianScope } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { listTechnicians } from '../technicians/queries.ts';
+
+/** Both days are included. */
+export interface Days {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+const figureColumns = ['date', 'completed_count', 'sales_cents', 'avg_minutes'] as const;
+
+export function daysOf({ clock }: Context, { timezone }: CompanyScope, range: DateRange): Days {
+  const to = range.to ?? localDate(clock.now(), timezone);
+  return { from: range.from ?? to, to };
+}
+
+export async function ownFigures(
+  db: Db,
+  scope: TechnicianScope,
+  date: LocalDate,
+): Promise<DailyFigures> {
+  const figures = await db
+    .selectFrom('daily_stat')
+    .select(figureColumns)
+    .where('technician_id', '=', scope.technician_id)
+    .where('date', '=', date)
+    .executeTakeFirst();
+  return figures ?? { date, completed_count: 0, sales_cents: 0, avg_minutes: 0 };
+}
+
+export function dailyStats(db: Db, scope: CompanyScope, { from, to }: Days): Promise<DailyStat[]> {
+  return db
+    .selectFrom('daily_stat')
+    .select(['technician_id', ...figureColumns])
+    .where('company_id', '=', scope.company_id)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('date')
+    .orderBy('technician_id')
+    .execute();
+}
+
+export async function totalsOf(
+  db: Db,
+  scope: CompanyScope,
+  days: Days,
+): Promise<TechnicianTotals[]> {
+  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the query is the type
+  const sums = (
+    day: 'settled_date' | 'collected_date',
+    method: 'payment_method' | 'collected_method',
+  ) =>
+    db
+      .selectFrom('work_order')
+      .select(['technician_id', `${method} as method`])
+      .select([
+        sql<number>`count(*)`.as('count'),
+        sql<number>`sum(total_cents)`.as('cents'),
+        sql<number>`sum(case when is_outstanding then total_cents else 0 end)`.as('owed'),
+      ])
+      .where('company_id', '=', scope.company_id)
+      .where(day, '>=', days.from)
+      .where(day, '<=', days.to)
+      .groupBy(['technician_id', method])
+      .execute();
+  const billed = await sums('settled_date', 'payment_method');
+  const collectedLater = await sums('collected_date', 'collected_method');
+  const takings = [...billed, ...collectedLater];
+  const earners = new Set(takings.map((row) => row.technician_id));
+
+  const totals = new Map<string | null, TechnicianTotals>();
+  for (const { id, display_name, active } of await listTechnicians(db, scope)) {
+    if (!active && !earners.has(id)) continue;
+    totals.set(id, {
+      technician_id: id,
+      display_name,
+      completed_count: 0,
+      billed_cents: 0,
+      collected_cents: { cash: 0, transfer: 0, card: 0 },
+      outstanding_cents: 0,
+    });
+  }
+  for (const { technician_id, count, cents, owed } of billed) {
+    const own = totals.get(technician_id);
+    if (!own) continue;
+    own.completed_count += count;
+    own.billed_cents += cents;
+    own.outstanding_cents += owed;
+  }
+  for (const { technician_id, method, cents } of takings) {
+    const own = totals.get(technician_id);
+    if (own && method && method !== 'unpaid') own.collected_cents[method] += cents;
+  }
+  return [...totals.values()];
+}

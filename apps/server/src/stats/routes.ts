@@ -1,0 +1,37 @@
+import { dailyFiguresSchema, dateSchema } from '@field-repair/core';
+import { dailyStatsSchema, dateRangeSchema, totalsSchema } from '@field-repair/core/console';
+import * as z from 'zod';
+import type { Context } from '../context.ts';
+import type { Api } from '../http/api.ts';
+import { dailyStats, daysOf, ownFigures, totalsOf } from './figures.ts';
+
+export function statsRoutes(api: Api, context: Context): void {
+  const { db } = context.database;
+
+  api.technician('GET /stats/daily', {
+    summary: "The caller's figures for a day in the company's time zone",
+    query: z.object({ date: dateSchema.optional().describe('Today by default') }),
+    reply: dailyFiguresSchema,
+    handle: ({ caller, query }) =>
+      ownFigures(db, caller, daysOf(context, caller, { to: query.date }).to),
+  });
+
+  api.console('GET /stats/daily', {
+    summary: 'Figures for each technician and day',
+    query: dateRangeSchema,
+    reply: dailyStatsSchema,
+    handle: async ({ caller, query }) => ({
+      stats: await dailyStats(db, caller, daysOf(context, caller, query)),
+    }),
+  });
+
+  api.console('GET /stats/totals', {
+    summary: 'Completed, billed, collected and outstanding, for each technician',
+    query: dateRangeSchema,
+    reply: totalsSchema,
+    async handle({ caller, query }) {
+      const days = daysOf(context, caller, query);
+      return { ...days, totals: await totalsOf(db, caller, days) };
+    },
+  });
+}

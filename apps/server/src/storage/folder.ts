@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { Outage } from '../refusal.ts';
+import type { PhotoStore } from './photo-store.ts';
+
+function asOutage(error: unknown): never {
+  throw new Outage('The photo folder', error);
+}
+
+/** A file's name is durable only once its folder is. Windows cannot sync one, and need not. */
+async function syncFolder(path: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const folder = await open(path, 'r');
+  await folder.sync().finally(() => folder.close());
+}
+
+async function writeDurably(file: string, bytes: Buffer): Promise<void> {
+  const firstMade = await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+  const partial = `${file}.${randomUUID()}.partial`;
+  try {
+    await writeFile(partial, bytes, { mode: 0o600, flush: true });
+    await rename(partial, file);
+  } catch (error) {
+    await rm(partial, { force: true });
+    throw error;
+  }
+  const top = dirname(firstMade ?? file);
+  for (let folder = dirname(file); ; folder = dirname(folder)) {
+    await syncFolder(folder);
+    if (folder.length <= top.length) return;
+  }
+}
+
+export function folderPhotoStore(root: string): PhotoStore {
+  const store: PhotoStore = {
+    put: (path, bytes) => writeDurably(join(root, path), bytes).catch(asOutage),
+    get: (path) =>
+      readFile(join(root, path)).catch((error: NodeJS.ErrnoException) =>
+        error.code === 'ENOENT' ? null : asOutage(error),
+      ),
+    async copy(from, to) {
+      const bytes = await store.get(from);
+      if (bytes) await store.put(to, bytes);
+      return bytes !== null;
+    },
+    remove: (path) => rm(join(root, path), { force: true }).catch(asOutage),
+  };
+  return store;
+}

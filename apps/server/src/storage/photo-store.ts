@@ -1,0 +1,12 @@
+/**
+ * Private files, by paths that the server makes. A write is whole and durable when it resolves.
+ * Trouble with the store is thrown as an `Outage`.
+ */
+export interface PhotoStore {
+  put(path: string, bytes: Buffer): Promise<void>;
+  get(path: string): Promise<Buffer | null>;
+  /** False when there is nothing at `from`. */
+  copy(from: string, to: string): Promise<boolean>;
+  /** Also succeeds when there is nothing to remove. */
+  remove(path: string): Promise<void>;
+}

@@ -1,0 +1,34 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+import { argon2Hasher } from './auth/password-hasher.ts';
+import type { Clock, Context, Ids } from './context.ts';
+import { openDatabase } from './db/open.ts';
+import { createLog } from './log.ts';
+import type { Settings } from './settings.ts';
+import { folderPhotoStore } from './storage/folder.ts';
+
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  after(ms, run) {
+    const timer = setTimeout(run, ms).unref();
+    return () => clearTimeout(timer);
+  },
+};
+
+export const randomIds: Ids = {
+  uuid: () => randomUUID(),
+  secret: () => randomBytes(32).toString('base64url'),
+};
+
+/** The real world, with its database migrated. The caller closes `database`. */
+export async function openContext(settings: Settings): Promise<Context> {
+  return {
+    settings,
+    clock: systemClock,
+    ids: randomIds,
+    passwords: argon2Hasher,
+    log: createLog(settings.LOG_LEVEL),
+    photos: folderPhotoStore(join(settings.DATA_DIR, 'photos')),
+    database: await openDatabase(settings, randomIds),
+  };
+}

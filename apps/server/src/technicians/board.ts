@@ -1,0 +1,42 @@
+import { isUnfinished, type Order } from '@field-repair/core';
+import type { Board, BoardEntry } from '@field-repair/core/console';
+import type { CompanyScope } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { positionsOf } from '../location/queries.ts';
+import { IS_OPEN, ordersOf } from '../orders/queries.ts';
+import { listTechnicians } from './queries.ts';
+
+export async function loadBoard(db: Db, scope: CompanyScope): Promise<Board> {
+  const [technicians, positions, orders] = await Promise.all([
+    listTechnicians(db, scope),
+    positionsOf(db, scope),
+    ordersOf(db, scope)
+      .where(IS_OPEN)
+      .where('status', 'in', ['assigned', 'accepted', 'in_progress'])
+      .orderBy('appointment_at')
+      .orderBy('number')
+      .execute(),
+  ]);
+  const positionOf = new Map(positions.map(({ technician_id, ...fix }) => [technician_id, fix]));
+  const held = new Map<string | null, Order[]>(technicians.map(({ id }) => [id, []]));
+  for (const order of orders) held.get(order.technician_id)?.push(order);
+
+  return {
+    technicians: technicians.flatMap((technician): BoardEntry[] => {
+      const own = held.get(technician.id) ?? [];
+      if (!technician.active && own.length === 0) return [];
+      const unfinished_orders = own.filter(isUnfinished);
+      const estimates = unfinished_orders.flatMap((order) => order.estimated_done_at ?? []);
+      return [
+        {
+          ...technician,
+          position: (technician.on_duty && positionOf.get(technician.id)) || null,
+          busy: unfinished_orders.length > 0,
+          unfinished_orders,
+          pending_orders: own.filter((order) => order.status === 'assigned'),
+          free_at: estimates.sort().at(-1) ?? null,
+        },
+      ];
+    }),
+  };
+}

@@ -1,0 +1,53 @@
+import { meSchema, technicianReplySchema } from '@field-repair/core';
+import {
+  boardSchema,
+  newTechnicianSchema,
+  technicianPatchSchema,
+  techniciansReplySchema,
+} from '@field-repair/core/console';
+import type { Context } from '../context.ts';
+import type { Api } from '../http/api.ts';
+import { idParams } from '../http/routes.ts';
+import { loadBoard } from './board.ts';
+import { loadMe } from './me.ts';
+import { listTechnicians } from './queries.ts';
+import { hire, patchTechnician } from './staffing.ts';
+
+export function technicianRoutes(api: Api, context: Context): void {
+  const { db } = context.database;
+
+  api.technician('GET /me', {
+    summary: "The caller, their company and today's duty changes",
+    reply: meSchema,
+    handle: ({ caller }) => loadMe(context, caller),
+  });
+
+  api.console('POST /technicians', {
+    summary: 'Add a technician with an account',
+    action: true,
+    body: newTechnicianSchema,
+    status: 201,
+    reply: technicianReplySchema,
+    handle: ({ caller, body, actionId }) => hire(context, caller, body, actionId),
+  });
+
+  api.console('GET /technicians', {
+    summary: 'All technicians, deactivated ones included',
+    reply: techniciansReplySchema,
+    handle: async ({ caller }) => ({ technicians: await listTechnicians(db, caller) }),
+  });
+
+  api.console('PATCH /technicians/:id', {
+    summary: 'Rename, deactivate, end duty or reset the password',
+    params: idParams,
+    body: technicianPatchSchema,
+    reply: technicianReplySchema,
+    handle: ({ caller, params, body }) => patchTechnician(context, caller, params.id, body),
+  });
+
+  api.console('GET /board', {
+    summary: 'Who is on duty, where, and free when',
+    reply: boardSchema,
+    handle: ({ caller }) => loadBoard(db, caller),
+  });
+}

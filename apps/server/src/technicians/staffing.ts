@@ -1,0 +1,122 @@
+import { toIso, type Technician } from '@field-repair/core';
+import type { NewTechnician, TechnicianPatch } from '@field-repair/core/console';
+import { emailName, namesOf, phoneName } from '../auth/account-name.ts';
+import { clearLockout } from '../auth/lockout.ts';
+import { endSignIns } from '../auth/sign-ins.ts';
+import type { CompanyScope, Context } from '../context.ts';
+import type { Tx } from '../db/database.ts';
+import { recordDuty } from '../duty/duty.ts';
+import { once } from '../once.ts';
+import { notFound, Refusal, refuseField } from '../refusal.ts';
+import { lockTechnician, technicianColumns, updateTechnician } from './queries.ts';
+
+type Names = Pick<Technician, 'phone' | 'email'>;
+type Reply = Promise<{ technician: Technician } | Refusal>;
+
+/** The account's names after a change, in their stored spelling, if they are sound and free. */
+async function namesAfter(
+  { settings }: Context,
+  { db }: Tx,
+  current: Names & { auth_user_id: string },
+  typed: Partial<Names>,
+): Promise<Names | Refusal> {
+  const names = { phone: current.phone, email: current.email };
+  for (const field of ['phone', 'email'] as const) {
+    const text = typed[field];
+    if (text === null) names[field] = null;
+    if (!text) continue;
+    const name = field === 'phone' ? phoneName(text, settings.PHONE_REGION) : emailName(text);
+    if (!name) {
+      return refuseField(
+        field,
+        `is not ${field === 'phone' ? 'a phone number' : 'an e-mail address'}`,
+      );
+    }
+    const holder = await db
+      .selectFrom('account')
+      .select('id')
+      .where(field, '=', name)
+      .executeTakeFirst();
+    if (holder && holder.id !== current.auth_user_id) {
+      return refuseField(field, 'has an account already', 'already_exists');
+    }
+    names[field] = name;
+  }
+  if (names.phone ?? names.email) return names;
+  return refuseField('phone', 'or an e-mail address must remain to sign in with');
+}
+
+export async function hire(
+  context: Context,
+  { company_id }: CompanyScope,
+  { password, ...fields }: NewTechnician,
+  actionId?: string,
+): Reply {
+  const { ids, clock, passwords } = context;
+  const password_hash = await passwords.hash(password);
+  // The password stays out of the identity, whose hash is a fast one.
+  const action = { caller_id: company_id, id: actionId, identity: ['technician', fields] };
+  return once(context, action, async (tx) => {
+    const auth_user_id = ids.uuid();
+    const names = await namesAfter(context, tx, { auth_user_id, phone: null, email: null }, fields);
+    if (names instanceof Refusal) return names;
+    await tx.db
+      .insertInto('account')
+      .values({ id: auth_user_id, ...names, password_hash })
+      .execute();
+    const technician = await tx.db
+      .insertInto('technician')
+      .values({
+        id: ids.uuid(),
+        company_id,
+        auth_user_id,
+        display_name: fields.display_name,
+        ...names,
+        active: true,
+        on_duty: false,
+        version: 1,
+        orders_stamp: 0,
+        created_at: toIso(clock.now()),
+      })
+      .returning(technicianColumns)
+      .executeTakeFirstOrThrow();
+    // They may have tried to sign in before the account existed.
+    await clearLockout(tx.db, namesOf(names));
+    tx.announce({ kind: 'technician', company_id, id: technician.id });
+    return { technician };
+  });
+}
+
+export async function patchTechnician(
+  context: Context,
+  scope: CompanyScope,
+  id: string,
+  patch: TechnicianPatch,
+): Reply {
+  const password_hash = patch.password && (await context.passwords.hash(patch.password));
+  return context.database.transact(async (tx) => {
+    const before = await lockTechnician(tx, scope, id);
+    if (!before) return notFound;
+    const names = await namesAfter(context, tx, before, patch);
+    if (names instanceof Refusal) return names;
+    await tx.db
+      .updateTable('account')
+      .set({ ...names, password_hash })
+      .where('id', '=', before.auth_user_id)
+      .execute();
+
+    const { display_name = before.display_name, active = before.active } = patch;
+    const isDeactivated = before.active && !active;
+    if (password_hash) await clearLockout(tx.db, namesOf(names));
+    if (password_hash || isDeactivated) await endSignIns(context, tx, before);
+
+    let technician = await updateTechnician(tx, before, { ...names, display_name, active });
+    if (isDeactivated || (patch.on_duty === false && before.on_duty)) {
+      technician = await recordDuty(context, tx, technician, {
+        on_duty: false,
+        source: 'dispatch',
+      });
+    }
+    return { technician };
+  });
+}
