@@ -19,6 +19,7 @@ interface Mention {
 }
 
 const BETWEEN_NAMES = /^(?:[\s,、./·>-]|中国|市辖区)*/;
+const BEFORE_ADDRESS = /^(?:.{0,4}地址:?)?\s*(?:中国)?\s*$/;
 const BEFORE_PHRASE = /(?:^|[^\u4e00-\u9fff]|中国|地址|位于)$/;
 
 /** After one of these, a short name belongs to a road, a village, a building or a business. */
@@ -88,7 +89,10 @@ function mentionsIn(text: string): Mention[] {
       const official = first.last.spelling === 'official';
       const opensPhrase = BEFORE_PHRASE.test(text.slice(Math.max(0, at - 2), at));
       const isCity = first.last.division.code % 100 === 0;
-      if (first.names.length > 1 || official || at === 0 || text.slice(0, at).trim() === '中国') {
+      // A short name alone counts only at either end of the address.
+      const isAtAnEnd =
+        BEFORE_ADDRESS.test(text.slice(0, at)) || (isCity && first.end === text.length);
+      if (first.names.length > 1 || official || isAtAnEnd) {
         mentions.push({
           divisions: found.filter((one) => !found.some((other) => isWithin(one.parent, other))),
           certain: first.names.length > 1 || (official && (isCity || opensPhrase)),

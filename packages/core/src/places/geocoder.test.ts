@@ -27,6 +27,9 @@ test.each([
   ['崇明县城桥镇', '上海市 上海市 崇明区'],
   ['延边州延吉市', '吉林省 延边朝鲜族自治州 延吉市'],
   ['湖北省仙桃市沔阳大道', '湖北省 仙桃市'],
+  ['南京东路100号, 上海', '上海市 上海市'],
+  ['收货地址：杭州文三路8号', '浙江省 杭州市'],
+  ['5 Wall Street, New York', 'New York City'],
   ['广东省', '广东省'],
   ['88 Nanjing Road, Huangpu, Shanghai 200001, China', '上海市 上海市'],
   ["12 Keji Rd, Xi'an, Shaanxi", '陕西省 西安市'],
@@ -55,6 +58,8 @@ test.each([
   '100 Nanjing Road',
   'Paris, Texas',
   'New London',
+  '12 Elm Street, Albany, New York 12207',
+  '大众汽车（上海）有限公司',
   '',
 ])('"%s" gets no pin', (address) => {
   expect(named(address)).toBeNull();

@@ -85,11 +85,20 @@ function fits(city: WorldCity, after: string): boolean {
   );
 }
 
+/** After a town's name, as opposed to a street's or a borough's, "New York" is the state. */
+function isUpstate(text: string): boolean {
+  const phrases = text.split(',').map(fold);
+  const town = phrases[phrases.findIndex((phrase) => /^new york(?: \d+)*$/.test(phrase)) - 1];
+  const isInTheCity = /\d|\b(?:st|street|ave|avenue|broadway|manhattan|brooklyn|queens|bronx)$/;
+  return town !== undefined && !isInTheCity.test(town) && !/\bNY\b/.test(text);
+}
+
 /**
  * The city that ends the address, ahead of only its own state, postcode and country. So Nanjing
  * Road is not Nanjing, and Paris, Texas is not Paris.
  */
 export function findWorldCity(text: string): WorldCity | null {
+  if (isUpstate(text)) return null;
   const phrases = text.split(/[,;\n]/).map(wordsOf);
   // Postcodes and door numbers have digits; no name does.
   const words = phrases.flatMap((phrase) =>
