@@ -1,0 +1,1 @@
+export { TodayScreen as default } from '../../../src/features/today/today-screen.tsx';

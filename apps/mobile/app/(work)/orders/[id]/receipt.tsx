@@ -1,0 +1,1 @@
+export { ReceiptScreen as default } from '../../../../src/features/bill/receipt-screen.tsx';

@@ -1,0 +1,1 @@
+export { TrailScreen as default } from '../../src/features/profile/trail-screen.tsx';

@@ -1,0 +1,1 @@
+export { ToOrders as default } from '../src/features/shell/root-layout.tsx';

@@ -1,0 +1,39 @@
+import { lineCents, type Item } from '@field-repair/core';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useFormats } from '../words/formats.tsx';
+
+export function BillLine({ item }: { item: Item }): ReactElement {
+  const { money } = useFormats();
+  return (
+    <Column>
+      <Text>{item.desc}</Text>
+      <Row spread wrap gap="xs">
+        <Text color="faded">{`${item.qty} × ${money(item.unit_price_cents)}`}</Text>
+        <Text strong>{money(lineCents(item))}</Text>
+      </Row>
+    </Column>
+  );
+}
+
+export function BillLines({ items }: { items: readonly Item[] }): ReactElement {
+  return (
+    <Column gap="md">
+      {items.map((item, index) => (
+        <BillLine key={index} item={item} />
+      ))}
+    </Column>
+  );
+}
+
+export function TotalLine({ cents }: { cents: number }): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Row spread wrap>
+      <Text strong>{t`Total`}</Text>
+      <Text variant="title">{useFormats().money(cents)}</Text>
+    </Row>
+  );
+}

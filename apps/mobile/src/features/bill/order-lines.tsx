@@ -1,0 +1,29 @@
+import type { Order } from '@field-repair/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ListRow } from '../../ui/list-row.tsx';
+import { ShortList } from '../../ui/short-list.tsx';
+import { useFormats } from '../words/formats.tsx';
+import { joined, orderPaymentWords } from '../words/order-words.ts';
+
+interface OrderLinesProps {
+  orders: readonly Order[];
+  about?: 'customer_name' | 'fault';
+}
+
+/** Settled orders, a line each, with what was billed. */
+export function OrderLines({ orders, about = 'customer_name' }: OrderLinesProps): ReactElement {
+  const { money, when } = useFormats();
+  return (
+    <ShortList items={orders}>
+      {(order) => (
+        <ListRow
+          label={order[about]}
+          value={money(order.total_cents ?? 0)}
+          detail={joined(order.settled_at && when(order.settled_at), orderPaymentWords(order))}
+          onPress={() => router.push(`/orders/${order.id}`)}
+        />
+      )}
+    </ShortList>
+  );
+}

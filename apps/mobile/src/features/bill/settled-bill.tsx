@@ -1,0 +1,55 @@
+import { billOf, type OrderView } from '@field-repair/client';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { Docket, Section, TearLine } from '../../ui/docket.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import type { RoutedOrder } from '../order/use-order.ts';
+import { PhotoGrid } from '../photos/photo-grid.tsx';
+import { settledPhoto, storedPhoto } from '../photos/shown-photo.ts';
+import { useSession } from '../session/session.ts';
+import { UploadProgress } from '../sync/upload-progress.tsx';
+import { BillLines } from './bill-lines.tsx';
+import { BillSummary } from './bill-summary.tsx';
+
+export function SettledBill({
+  order,
+  history,
+  lack,
+}: RoutedOrder & { order: OrderView }): ReactElement {
+  const { t } = useLingui();
+  const session = useSession();
+  const bill = billOf(order, history);
+  const queued = order.queued.find(({ body }) => body.type === 'settle');
+  const photos =
+    queued?.photos.map(storedPhoto) ??
+    Array.from({ length: bill?.photo_count ?? 0 }, (_, index) =>
+      settledPhoto(session, order.id, index + 1),
+    );
+
+  return (
+    <Section title={t`Bill`}>
+      <Docket>
+        <Column pad="lg">
+          {bill ? (
+            <BillLines items={bill.items} />
+          ) : (
+            <Text color="faded">
+              {lack === 'loading'
+                ? t`Loading the items…`
+                : t`The items and photos need a connection.`}
+            </Text>
+          )}
+        </Column>
+        <TearLine />
+        <Column pad="lg" gap="md">
+          <BillSummary order={order} bill={bill} />
+          {bill?.notes ? <Text selectable>{bill.notes}</Text> : null}
+          {order.needs_follow_up && <Text strong color="amber">{t`Needs another visit`}</Text>}
+          {photos.length > 0 && <PhotoGrid photos={photos} />}
+          {queued && <UploadProgress itemId={queued.id} />}
+        </Column>
+      </Docket>
+    </Section>
+  );
+}

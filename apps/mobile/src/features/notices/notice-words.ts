@@ -1,0 +1,64 @@
+import type { Notice, Reminder, Session } from '@field-repair/client';
+import { localDate, type Order } from '@field-repair/core';
+import { shortAddress } from '@field-repair/core/places/short-address';
+import { t } from '@lingui/core/macro';
+import { joined } from '../words/order-words.ts';
+import { clockWords, whenWords } from '../words/time-words.ts';
+
+export interface NoticeWords {
+  title: string;
+  body: string;
+  orderId?: string;
+}
+
+export function changeWords(
+  orderId: string,
+  number: string,
+  current?: Order,
+): Required<NoticeWords> {
+  const title = t`Order changed by dispatch`;
+  if (!current) return { title, orderId, body: t`Order ${number} is no longer yours.` };
+  const body =
+    current.status === 'cancelled'
+      ? t`Order ${number} was cancelled.`
+      : t`Check the details of order ${number}.`;
+  return { title, orderId, body };
+}
+
+export function noticeWords(notice: Notice, session: Session): NoticeWords {
+  switch (notice.type) {
+    case 'order_assigned': {
+      const { id, appointment_at, customer_name, address } = notice.order;
+      const { timezone } = session.me.getState().company;
+      const when = whenWords(appointment_at, localDate(session.now(), timezone), timezone);
+      const body = joined(when, customer_name, shortAddress(address));
+      return { title: t`New order`, body, orderId: id };
+    }
+    case 'order_cancelled':
+    case 'order_edited':
+      return changeWords(notice.order.id, notice.order.number, notice.order);
+    case 'order_removed':
+    case 'conflict': {
+      const current = session.orders.getState().byId.get(notice.order_id);
+      return changeWords(notice.order_id, notice.order_number, current);
+    }
+    case 'duty_ended':
+      return {
+        title: t`You are now off duty`,
+        body: t`Dispatch or another phone ended your duty. Your location is no longer shared.`,
+      };
+  }
+}
+
+export function reminderWords(reminder: Reminder, timeZone: string): NoticeWords {
+  if (reminder.type === 'long_duty') {
+    return { title: t`Still on duty?`, body: t`You went on duty over 12 hours ago.` };
+  }
+  const { id, customer_name: customer, estimated_done_at } = reminder.order;
+  const time = clockWords(estimated_done_at ?? reminder.at, timeZone);
+  return {
+    title: t`Need more time?`,
+    body: t`${customer}: dispatch expects you to finish at ${time}.`,
+    orderId: id,
+  };
+}

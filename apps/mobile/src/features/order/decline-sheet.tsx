@@ -1,0 +1,66 @@
+import { checkText, limits } from '@field-repair/core';
+import { useLingui } from '@lingui/react/macro';
+import { useForm, useSelector } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/button.tsx';
+import { Choices } from '../../ui/choice.tsx';
+import { Field, FieldError } from '../../ui/field.tsx';
+import { goBack } from '../../ui/screen.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { faultWords } from '../words/fault-words.ts';
+import { useStep, type StepSheetProps } from './use-step.ts';
+
+export function DeclineSheet(props: StepSheetProps): ReactElement {
+  const { t } = useLingui();
+  const { take, problem } = useStep(props);
+  const form = useForm({
+    defaultValues: { reason: '' },
+    async onSubmit({ value }) {
+      if (await take({ type: 'decline', payload: value })) goBack();
+    },
+  });
+  const typed = useSelector(form.store, ({ values }) => values.reason !== '');
+  const usual = [t`Too far away`, t`Schedule clash`, t`No parts or tools`, t`Not my trade`];
+
+  return (
+    <Sheet
+      title={t`Why are you declining?`}
+      onClose={props.onClose}
+      holdOpen={typed}
+      footer={
+        <>
+          <FieldError message={problem} />
+          <Button kind="main" label={t`Decline order`} onPress={() => form.handleSubmit()} />
+        </>
+      }
+    >
+      <form.Field
+        name="reason"
+        validators={{
+          onChange: ({ value }) =>
+            faultWords(checkText(value, limits.reason), {
+              required: t`Give a reason for declining`,
+            }),
+        }}
+      >
+        {({ state, handleChange }) => (
+          <>
+            <Field
+              multiline
+              label={t`Reason`}
+              value={state.value}
+              onChange={handleChange}
+              error={state.meta.errors[0]}
+            />
+            <Choices
+              label={t`Common choices`}
+              options={usual.map((label) => ({ value: label, label }))}
+              value={state.value}
+              onChange={handleChange}
+            />
+          </>
+        )}
+      </form.Field>
+    </Sheet>
+  );
+}

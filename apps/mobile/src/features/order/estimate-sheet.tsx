@@ -1,0 +1,150 @@
+import {
+  checkEstimate,
+  fromLocalDateTime,
+  HOUR_MS,
+  limits,
+  localDateTime,
+  MINUTE_MS,
+  toIso,
+} from '@field-repair/core';
+import { useLingui } from '@lingui/react/macro';
+import { useForm } from '@tanstack/react-form';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../ui/button.tsx';
+import { Tile } from '../../ui/choice.tsx';
+import { DateTimeField } from '../../ui/date-time-field.tsx';
+import { FieldError } from '../../ui/field.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { Text } from '../../ui/text.tsx';
+import { showTab } from '../orders/orders-tab.ts';
+import { useByClock, useCompany, useSession } from '../session/session.ts';
+import { faultWords } from '../words/fault-words.ts';
+import { useFormats, ZoneNote } from '../words/formats.tsx';
+import { durationWords } from '../words/time-words.ts';
+import { useStep, type StepSheetProps } from './use-step.ts';
+
+const DURATIONS = [HOUR_MS / 2, HOUR_MS, 2 * HOUR_MS, 4 * HOUR_MS];
+/** From this far ahead, counting from now would promise an end before the visit begins. */
+const STILL_AWAY_MS = HOUR_MS;
+
+interface QuickChoicesProps {
+  title: string;
+  from: number;
+  durations: readonly number[];
+  nameOf: (duration: string) => string;
+  onPick: (duration: number) => unknown;
+}
+
+function QuickChoices({ title, from, durations, nameOf, onPick }: QuickChoicesProps): ReactElement {
+  const { when } = useFormats();
+  return (
+    <Column gap="sm">
+      <Text strong color="faded">
+        {title}
+      </Text>
+      <Row wrap stretch>
+        {durations.map((ms) => (
+          <Tile
+            key={ms}
+            half
+            label={nameOf(durationWords(ms))}
+            detail={when(from + ms)}
+            onPress={() => onPick(ms)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function EstimateSheet(
+  props: StepSheetProps & { type: 'accept' | 'estimate' },
+): ReactElement {
+  const { order, type, onClose } = props;
+  const { t } = useLingui();
+  const session = useSession();
+  const { timezone } = useCompany();
+  const { when } = useFormats();
+  const { take, problem } = useStep(props);
+  const now = useByClock((time) => time - (time % MINUTE_MS));
+  const appointment = Date.parse(order.appointment_at);
+  const [custom, setCustom] = useState(false);
+
+  async function promise(doneAt: number): Promise<void> {
+    const saved = await take({ type, payload: { estimated_done_at: toIso(doneAt) } });
+    if (saved && type === 'accept') showTab('active');
+  }
+
+  const latest = now + limits.estimateAheadMs;
+  const [suggested] = useState(() => Math.min(Math.max(now, appointment) + HOUR_MS, latest));
+  const form = useForm({
+    defaultValues: { time: localDateTime(suggested, timezone) },
+    onSubmit: ({ value }) => promise(fromLocalDateTime(value.time, timezone)),
+  });
+
+  const afterAppointment =
+    order.status !== 'in_progress' && appointment - now >= STILL_AWAY_MS
+      ? DURATIONS.filter((ms) => appointment + ms <= latest)
+      : [];
+  const visit = when(appointment);
+
+  return (
+    <Sheet
+      title={t`When will you finish?`}
+      onClose={onClose}
+      footer={
+        <>
+          <FieldError message={problem} />
+          {custom ? (
+            <Button kind="main" label={t`Use this time`} onPress={() => form.handleSubmit()} />
+          ) : (
+            <Button icon="calendar" label={t`Another time`} onPress={() => setCustom(true)} />
+          )}
+        </>
+      }
+    >
+      {custom ? (
+        <form.Field
+          name="time"
+          validators={{
+            onChange: ({ value }) =>
+              faultWords(checkEstimate(fromLocalDateTime(value, timezone), session.now())),
+          }}
+        >
+          {(field) => (
+            <DateTimeField
+              label={t`Finish time`}
+              value={field.state.value}
+              display={when(fromLocalDateTime(field.state.value, timezone))}
+              min={localDateTime(now, timezone)}
+              max={localDateTime(latest, timezone)}
+              onChange={field.handleChange}
+              error={field.state.meta.errors[0]}
+            />
+          )}
+        </form.Field>
+      ) : (
+        <>
+          <QuickChoices
+            title={t`From now`}
+            from={now}
+            durations={DURATIONS}
+            nameOf={(duration) => duration}
+            onPick={(ms) => promise(session.now() + ms)}
+          />
+          {afterAppointment.length > 0 && (
+            <QuickChoices
+              title={t`From the appointment, ${visit}`}
+              from={appointment}
+              durations={afterAppointment}
+              nameOf={(duration) => `+ ${duration}`}
+              onPick={(ms) => promise(appointment + ms)}
+            />
+          )}
+        </>
+      )}
+      <ZoneNote />
+    </Sheet>
+  );
+}

@@ -1,0 +1,98 @@
+import type { OrderView } from '@field-repair/client';
+import { dialNumber, isUnfinished } from '@field-repair/core';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { call } from '../../platform/call.ts';
+import { Button, IconButton } from '../../ui/button.tsx';
+import { Docket, Rule, TearLine } from '../../ui/docket.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { showToast } from '../../ui/toast.tsx';
+import { EstimateLine, PendingSync, StatusStamp } from '../orders/order-marks.tsx';
+import { NavigateButton } from '../place/navigate-button.tsx';
+import { PlaceMap } from '../place/place-map.tsx';
+import { useHeldOrder } from '../session/session.ts';
+import { copyAndSay } from '../words/copy.ts';
+import { useFormats } from '../words/formats.tsx';
+
+function Copyable({ text, label }: { text: string; label: string }): ReactElement {
+  return (
+    <Row>
+      <Text selectable grow>
+        {text}
+      </Text>
+      <IconButton icon="copy" color="faded" label={label} onPress={() => copyAndSay(text)} />
+    </Row>
+  );
+}
+
+function CallButton({ phone }: { phone: string }): ReactElement | null {
+  const { t } = useLingui();
+  const digits = dialNumber(phone);
+  if (!digits) return null;
+  const onPress = async (): Promise<void> => {
+    if (await call(digits)) return;
+    showToast({ tone: 'red', icon: 'phone', message: t`This device cannot make calls` });
+  };
+  return (
+    <Button grow icon="phone" label={t`Call`} aria-label={t`Call ${digits}`} onPress={onPress} />
+  );
+}
+
+/** When, what, who and where, in the order that a technician asks. */
+export function JobDocket({ order }: { order: OrderView }): ReactElement {
+  const { t } = useLingui();
+  const { when } = useFormats();
+  const first = useHeldOrder(order.follow_up_of ?? '');
+  return (
+    <Docket>
+      <Column pad="lg" gap="xs">
+        <Row spread wrap>
+          <Column>
+            <Text variant="small" strong color="faded">{t`Appointment`}</Text>
+            <Text variant="title">{when(order.appointment_at)}</Text>
+          </Column>
+          <StatusStamp large status={order.status} />
+        </Row>
+        {isUnfinished(order) && order.estimated_done_at && (
+          <EstimateLine until={order.estimated_done_at} />
+        )}
+        {order.queued.length > 0 && <PendingSync />}
+      </Column>
+      <TearLine />
+      <Column pad="lg" gap="xs">
+        <Text variant="small" strong color="faded">
+          {order.follow_up_of ? t`Fault · follow-up visit` : t`Fault`}
+        </Text>
+        <Text selectable strong>
+          {order.fault}
+        </Text>
+      </Column>
+      {first && (
+        <ListRow
+          icon="docket"
+          label={t`First visit`}
+          value={first.number}
+          onPress={() => router.push(`/orders/${first.id}`)}
+        />
+      )}
+      <Rule />
+      <Column pad="lg">
+        <Text selectable variant="heading">
+          {order.customer_name}
+        </Text>
+        <Copyable text={order.customer_phone} label={t`Copy phone number`} />
+        <Column gap="sm">
+          <Copyable text={order.address} label={t`Copy address`} />
+          <Row wrap>
+            <CallButton phone={order.customer_phone} />
+            <NavigateButton destination={order} />
+          </Row>
+        </Column>
+      </Column>
+      <PlaceMap order={order} />
+    </Docket>
+  );
+}

@@ -1,0 +1,45 @@
+import type { OrderStatus } from '@field-repair/core';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { Icon } from '../../ui/icon.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Stamp } from '../../ui/stamp.tsx';
+import { Text } from '../../ui/text.tsx';
+import { useByClock } from '../session/session.ts';
+import { useFormats } from '../words/formats.tsx';
+import { joined, statuses } from '../words/order-words.ts';
+import { countdownWords } from '../words/time-words.ts';
+
+export function StatusStamp({
+  status,
+  large,
+}: {
+  status: OrderStatus;
+  large?: boolean;
+}): ReactElement {
+  const { t } = useLingui();
+  const { name, tone } = statuses[status];
+  return <Stamp label={t(name)} tone={tone} large={large} />;
+}
+
+export function PendingSync(): ReactElement {
+  const { t } = useLingui();
+  return (
+    <Row gap="xs">
+      <Icon name="sync" size="smallIcon" color="amber" />
+      <Text strong color="amber">{t`pending sync`}</Text>
+    </Row>
+  );
+}
+
+export function EstimateLine({ until }: { until: string }): ReactElement {
+  const { t } = useLingui();
+  const time = useFormats().when(until);
+  const countdown = useByClock((now) => countdownWords(until, now));
+  const color = useByClock((now) => (now > Date.parse(until) ? 'red' : 'carbon'));
+  return (
+    <Text strong color={color}>
+      {joined(t`Due ${time}`, countdown)}
+    </Text>
+  );
+}

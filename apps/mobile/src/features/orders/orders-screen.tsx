@@ -1,0 +1,163 @@
+import type { OrderView } from '@field-repair/client';
+import { byTab, HOUR_MS, type Tab } from '@field-repair/core';
+import { useLingui } from '@lingui/react/macro';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from '../../ui/banner.tsx';
+import { Button, IconButton } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { PullToRefresh } from '../../ui/pull-to-refresh.tsx';
+import { Binding, Screen } from '../../ui/screen.tsx';
+import { Spinner } from '../../ui/spinner.tsx';
+import { IndexTabs } from '../../ui/tabs.tsx';
+import { Themed } from '../../ui/theme.tsx';
+import { space } from '../../ui/tokens.ts';
+import { DutyToggle } from '../duty/duty-toggle.tsx';
+import { SharingLine } from '../duty/sharing-line.tsx';
+import { LocationBanner } from '../location/location-banner.tsx';
+import { ReminderBanners } from '../notices/reminder-banners.tsx';
+import { useByClock, useHeldOrder, useSession } from '../session/session.ts';
+import { SyncLine } from '../sync/sync-line.tsx';
+import { useRefresh } from '../sync/use-refresh.ts';
+import { useFormats, ZoneNote } from '../words/formats.tsx';
+import { joined } from '../words/order-words.ts';
+import { OrderList } from './order-list.tsx';
+import { showTab, useOrdersTab } from './orders-tab.ts';
+
+function ReceiptOffer(): ReactElement | null {
+  const { t } = useLingui();
+  const { money } = useFormats();
+  const order = useHeldOrder(useOrdersTab((state) => state.justSettled) ?? '');
+  if (order?.status !== 'settled') return null;
+  return (
+    <Banner
+      tone="green"
+      icon="check"
+      message={t`Job done`}
+      detail={joined(order.customer_name, money(order.total_cents ?? 0))}
+      action={{ label: t`Receipt`, onPress: () => router.push(`/orders/${order.id}/receipt`) }}
+    />
+  );
+}
+
+function Banners(): ReactElement {
+  return (
+    <Column gap="sm" style={styles.banners}>
+      {/* With no banner after it this takes no room, and with one it makes the gap above. */}
+      <Column />
+      <ReceiptOffer />
+      <LocationBanner />
+      <ReminderBanners />
+      <ZoneNote />
+    </Column>
+  );
+}
+
+function NoOrders({ tab }: { tab: Tab }): ReactElement {
+  const { t } = useLingui();
+  const session = useSession();
+  const loaded = useStore(session.orders, (orders) => orders.loaded);
+  const reachable = useStore(session.connection, (connection) => connection.reachable);
+  const onDuty = useStore(session.duty, (duty) => duty.on_duty);
+  if (!loaded && reachable) return <Spinner label={t`Loading orders`} />;
+  if (!loaded) {
+    return (
+      <EmptyState
+        icon="sync"
+        title={t`Your orders have not loaded yet`}
+        hint={t`They appear as soon as there is a connection.`}
+      >
+        <Button label={t`Retry`} onPress={() => session.refresh()} />
+      </EmptyState>
+    );
+  }
+  switch (tab) {
+    case 'pending': {
+      const hint = onDuty
+        ? t`New orders appear here as dispatch assigns them.`
+        : t`Go on duty so that dispatch can see you are available.`;
+      return <EmptyState icon="bell" title={t`No new orders`} hint={hint} />;
+    }
+    case 'active':
+      return (
+        <EmptyState
+          icon="wrench"
+          title={t`Nothing in progress`}
+          hint={t`Orders you accept appear here.`}
+        />
+      );
+    case 'done':
+      return (
+        <EmptyState
+          icon="check"
+          title={t`Nothing finished yet`}
+          hint={t`Settled and cancelled orders stay here for 30 days.`}
+        />
+      );
+  }
+}
+
+export function OrdersScreen(): ReactElement {
+  const { t } = useLingui();
+  const session = useSession();
+  const all = useStore(session.orders, (orders) => orders.all);
+  const hour = useByClock((now) => now - (now % HOUR_MS));
+  const lists = useMemo(() => byTab(all, hour), [all, hour]);
+  const tab = useOrdersTab((state) => state.tab);
+  const list = useRef<FlashListRef<OrderView>>(null);
+  const { refreshing, refresh } = useRefresh();
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [tab]);
+  useEffect(() => () => showTab('pending'), []);
+
+  const names = {
+    pending: t`Pending`,
+    active: t`Active`,
+    done: t({ message: 'Done', context: 'the tab' }),
+  };
+  const tabs = (['pending', 'active', 'done'] as const).map((key) => {
+    return { key, label: names[key], count: lists[key].length };
+  });
+  const header = (
+    <Binding>
+      <Row spread style={styles.duty}>
+        <DutyToggle />
+        <IconButton
+          icon="search"
+          color="onBinding"
+          label={t`Search`}
+          onPress={() => router.push('/search')}
+        />
+      </Row>
+      {/* The binding is dark in both schemes, so its signals take the dark scheme's colours. */}
+      <Themed scheme="dark">
+        <Row spread wrap gap="none" style={styles.signals}>
+          <SharingLine />
+          <SyncLine />
+        </Row>
+      </Themed>
+      <IndexTabs tabs={tabs} current={tab} onChange={showTab} />
+    </Binding>
+  );
+
+  return (
+    <Screen fixed inTabs header={header}>
+      <OrderList
+        ref={list}
+        data={lists[tab]}
+        ListHeaderComponent={Banners}
+        ListEmptyComponent={<NoOrders tab={tab} />}
+        refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  duty: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.sm },
+  signals: { paddingLeft: space.lg, paddingRight: space.md },
+  banners: { paddingHorizontal: space.md, paddingTop: space.xs },
+});

@@ -1,0 +1,24 @@
+import type { Session, StoredPhoto } from '@field-repair/client';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { downloadPhoto, photoUri } from '../../platform/photos.ts';
+
+/** A photo on the phone or on the server. */
+export interface ShownPhoto {
+  key: string;
+  load: () => Promise<string | null>;
+}
+
+export function storedPhoto({ path }: StoredPhoto): ShownPhoto {
+  return { key: path, load: () => photoUri(path) };
+}
+
+export function settledPhoto(session: Session, orderId: string, n: number): ShownPhoto {
+  return {
+    key: `${orderId}/${n}`,
+    load: async () => downloadPhoto(await session.photoSource(orderId, n)),
+  };
+}
+
+export function usePhotoUri({ key, load }: ShownPhoto): UseQueryResult<string | null> {
+  return useQuery({ queryKey: ['photo', key], queryFn: load, staleTime: Infinity, retry: false });
+}

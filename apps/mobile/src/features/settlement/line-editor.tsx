@@ -1,0 +1,140 @@
+import { limits } from '@field-repair/core';
+import { useLingui } from '@lingui/react/macro';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../ui/button.tsx';
+import { Rule } from '../../ui/docket.tsx';
+import { Field, type FieldProps } from '../../ui/field.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { useLargeText } from '../../ui/text.tsx';
+import { space } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { BillLine } from '../bill/bill-lines.tsx';
+import { faultWords } from '../words/fault-words.ts';
+import { useFormats } from '../words/formats.tsx';
+import type { Suggestion } from './price-list.ts';
+import { isBlank, readLine, steppedQuantity, type Line } from './read-draft.ts';
+import { TypedSuggestions } from './suggestions.tsx';
+import { useMoneyFormat } from './use-settlement-form.ts';
+
+/** The same object for the form's whole life, so that typing in one line redraws no other. */
+export interface LineActions {
+  open: (key: string) => void;
+  change: (key: string, change: Partial<Line>) => void;
+  fill: (key: string, suggestion: Suggestion) => void;
+  remove: (key: string) => void;
+}
+
+interface LineProps {
+  line: Line;
+  n: number;
+  /** After Submit, an empty field is a fault too. */
+  submitted: boolean;
+  autoFocus: boolean;
+  actions: LineActions;
+}
+
+function LineFields({ line, n, submitted, autoFocus, actions }: LineProps): ReactElement {
+  const { t } = useLingui();
+  const { money } = useFormats();
+  const format = useMoneyFormat();
+  const stacked = useLargeText();
+  const [focused, setFocused] = useState<keyof Line | null>(null);
+  const { faults } = readLine(line, format);
+  const highest = money(limits.unitPriceCents);
+
+  function bind(name: 'desc' | 'qty' | 'price', required: string): Omit<FieldProps, 'label'> {
+    // Half a number is no mistake while it is being typed.
+    const quiet = submitted ? isBlank(line) : faults[name] === 'required' || focused === name;
+    return {
+      value: line[name],
+      error: quiet
+        ? undefined
+        : faultWords(faults[name], {
+            required,
+            price_out_of_range: t`The price can be at most ${highest}`,
+          }),
+      onChange: (text) => actions.change(line.key, { [name]: text }),
+      onFocus() {
+        setFocused(name);
+        actions.open(line.key);
+      },
+      onBlur: () => setFocused(null),
+    };
+  }
+  const step = (by: 1 | -1) => () =>
+    actions.change(line.key, { qty: steppedQuantity(line, by, format) });
+
+  return (
+    <Column role="group" aria-label={t`Item ${n}`} pad="md" gap="sm">
+      <Field
+        label={t`Description`}
+        placeholder={t`Part or labour`}
+        autoFocus={autoFocus}
+        after={
+          <IconButton
+            icon="trash"
+            color="faded"
+            label={t`Remove item ${n}`}
+            onPress={() => actions.remove(line.key)}
+          />
+        }
+        {...bind('desc', t`Say what this item is`)}
+      />
+      {line.desc.trim() !== '' && line.price === '' && (
+        <TypedSuggestions
+          typed={line.desc}
+          onPick={(suggestion) => actions.fill(line.key, suggestion)}
+        />
+      )}
+      <Row top wrap>
+        <Field
+          center
+          label={t`Quantity`}
+          inputMode="decimal"
+          selectTextOnFocus
+          before={<IconButton repeatable icon="minus" label={t`One fewer`} onPress={step(-1)} />}
+          after={<IconButton repeatable icon="plus" label={t`One more`} onPress={step(1)} />}
+          style={stacked ? styles.whole : styles.half}
+          {...bind('qty', t`Enter a quantity`)}
+        />
+        <Field
+          label={t`Unit price`}
+          inputMode="decimal"
+          style={stacked ? styles.whole : styles.half}
+          {...bind('price', t`Enter a price`)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+/** A finished line reads like a bill until it is tapped. An unfinished one stays open. */
+export const LineEditor = memo(function LineEditor(
+  props: LineProps & { open: boolean },
+): ReactElement {
+  const { line, open, actions } = props;
+  const { item, sound } = readLine(line, useMoneyFormat());
+  return (
+    <>
+      {item && sound && !open ? (
+        <Touchable onPress={() => actions.open(line.key)} style={styles.finished}>
+          <Column grow>
+            <BillLine item={item} />
+          </Column>
+          <Icon name="pen" color="faded" size="smallIcon" />
+        </Touchable>
+      ) : (
+        <LineFields {...props} />
+      )}
+      <Rule />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+  whole: { width: '100%' },
+  finished: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+});

@@ -1,0 +1,71 @@
+import type { Draft } from '@field-repair/client';
+import {
+  checkText,
+  limits,
+  parseQuantity,
+  parseUnitPrice,
+  type Fault,
+  type Item,
+  type MoneyFormat,
+} from '@field-repair/core';
+
+export type Line = Draft['lines'][number];
+
+export const blankDraft: Draft = {
+  lines: [],
+  payment_method: null,
+  payment_channel: null,
+  notes: '',
+  photos: [],
+  signature: null,
+  needs_follow_up: false,
+};
+
+export function newLine(lines: readonly Line[], desc = '', price = ''): Line {
+  const key = String(Math.max(0, ...lines.map((line) => Number(line.key) || 0)) + 1);
+  return { key, desc, qty: '1', price };
+}
+
+/** A line that was added and never filled in is no part of the bill. */
+export function isBlank({ desc, price }: Line): boolean {
+  return desc.trim() === '' && price.trim() === '';
+}
+
+export interface LineReading {
+  /** Once quantity and price can be read, so the total runs ahead of the description. */
+  item: Item | null;
+  faults: Record<'desc' | 'qty' | 'price', Fault | null>;
+  sound: boolean;
+}
+
+export function readLine(line: Line, format: MoneyFormat): LineReading {
+  const qty = parseQuantity(line.qty, format.decimalSign);
+  const price = parseUnitPrice(line.price, format);
+  const desc = checkText(line.desc, limits.itemDescription);
+  const item =
+    qty.ok && price.ok
+      ? { desc: line.desc.trim(), qty: qty.value, unit_price_cents: price.value }
+      : null;
+  const faults = { desc, qty: qty.ok ? null : qty.fault, price: price.ok ? null : price.fault };
+  return { item, faults, sound: item !== null && desc === null };
+}
+
+export function readLines(
+  lines: readonly Line[],
+  format: MoneyFormat,
+): { items: Item[]; sound: boolean } {
+  const readings = lines.filter((line) => !isBlank(line)).map((line) => readLine(line, format));
+  return {
+    items: readings.flatMap(({ item }) => item ?? []),
+    sound: readings.every(({ sound }) => sound),
+  };
+}
+
+/** The quantity one step on, as text; unchanged when that would leave the range. */
+export function steppedQuantity(line: Line, by: 1 | -1, format: MoneyFormat): string {
+  const qty = parseQuantity(line.qty, format.decimalSign);
+  const next = Number(((qty.ok ? qty.value : 0) + by).toFixed(limits.quantityDecimals));
+  return next > 0 && next <= limits.quantity
+    ? String(next).replace('.', format.decimalSign)
+    : line.qty;
+}

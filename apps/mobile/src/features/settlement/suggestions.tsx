@@ -1,0 +1,101 @@
+import { useLingui } from '@lingui/react/macro';
+import { memo, useState, type ReactElement } from 'react';
+import { Button } from '../../ui/button.tsx';
+import { Tile } from '../../ui/choice.tsx';
+import { Field } from '../../ui/field.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
+import { ShortList } from '../../ui/short-list.tsx';
+import { Text, useLargeText } from '../../ui/text.tsx';
+import { useFormats } from '../words/formats.tsx';
+import { matching, useSuggestions, type Suggestion } from './price-list.ts';
+
+interface PickProps {
+  onPick: (suggestion: Suggestion) => void;
+}
+
+function Tiles({
+  suggestions,
+  onPick,
+}: PickProps & { suggestions: Suggestion[] }): ReactElement | null {
+  const { money } = useFormats();
+  if (suggestions.length === 0) return null;
+  return (
+    <Row wrap stretch>
+      {suggestions.map((item) => (
+        <Tile
+          key={item.id}
+          half
+          label={item.desc}
+          detail={money(item.unit_price_cents)}
+          onPress={() => onPick(item)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** Above the bill, so that they stay under the thumb while it grows. */
+export const UsualItems = memo(function UsualItems({ onPick }: PickProps): ReactElement {
+  return <Tiles suggestions={useSuggestions().slice(0, useLargeText() ? 2 : 4)} onPick={onPick} />;
+});
+
+export function TypedSuggestions({ typed, onPick }: PickProps & { typed: string }): ReactElement {
+  return <Tiles suggestions={matching(useSuggestions(), typed).slice(0, 4)} onPick={onPick} />;
+}
+
+function PriceListSheet({ onPick, onClose }: PickProps & { onClose: () => void }): ReactElement {
+  const { t } = useLingui();
+  const { money } = useFormats();
+  const [typed, setTyped] = useState('');
+  const found = matching(useSuggestions(), typed);
+  return (
+    <Sheet title={t`Price list`} onClose={onClose}>
+      <Field
+        hideLabel
+        label={t`Search the price list`}
+        placeholder={t`Search the price list`}
+        value={typed}
+        onChange={setTyped}
+      />
+      <ShortList items={found}>
+        {(item) => (
+          <ListRow
+            label={item.desc}
+            value={money(item.unit_price_cents)}
+            onPress={() => {
+              onPick(item);
+              onClose();
+            }}
+          />
+        )}
+      </ShortList>
+      {found.length === 0 && (
+        <Text color="faded">{t`Nothing matches. Add it as an item of your own.`}</Text>
+      )}
+    </Sheet>
+  );
+}
+
+export function PriceListButton({
+  onPick,
+  disabled,
+}: PickProps & { disabled: boolean }): ReactElement | null {
+  const { t } = useLingui();
+  const [open, setOpen] = useState(false);
+  if (useSuggestions().length === 0) return null;
+  return (
+    <>
+      <Button
+        kind="plain"
+        grow
+        icon="search"
+        label={t`Price list`}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+      />
+      {open && <PriceListSheet onPick={onPick} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

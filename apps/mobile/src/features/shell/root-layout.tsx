@@ -1,0 +1,35 @@
+import { Redirect, Stack } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { phone } from '../../platform/phone.ts';
+import { hideSplash } from '../../platform/splash.ts';
+import { languageReady } from '../boot.ts';
+import { Frame } from './frame.tsx';
+
+export function RootLayout(): ReactElement | null {
+  const ready = useStore(phone.state, (state) => state.ready);
+  const signedIn = useStore(phone.state, (state) => state.session !== null);
+  const [storageError, setStorageError] = useState<Error>();
+  useEffect(() => {
+    Promise.all([phone.ready, languageReady]).then(hideSplash, setStorageError);
+  }, []);
+
+  if (storageError) throw storageError;
+  if (!ready) return null;
+  return (
+    <Frame>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(work)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </Frame>
+  );
+}
+
+export function ToOrders(): ReactElement {
+  return <Redirect href="/" />;
+}

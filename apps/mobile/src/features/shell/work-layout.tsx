@@ -1,0 +1,40 @@
+import type { Session } from '@field-repair/client';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { phone } from '../../platform/phone.ts';
+import { useColors } from '../../ui/theme.tsx';
+import { ToastHost } from '../../ui/toast.tsx';
+import { ConsentGate } from '../location/consent-screen.tsx';
+import { useNotices } from '../notices/use-notices.ts';
+import { useCameraRecovery } from '../photos/photo-intake.ts';
+import { SessionContext, useTicking } from '../session/session.ts';
+import { FormatsProvider } from '../words/formats.tsx';
+
+/** Apart from the navigator, which would otherwise redraw with every change of address. */
+function Listeners({ session }: { session: Session }): ReactElement {
+  useTicking();
+  useNotices(session);
+  useCameraRecovery(session);
+  return <ToastHost />;
+}
+
+/** Everything behind Sign-in. Nothing on screen outlives the technician whose session it showed. */
+export function WorkLayout(): ReactElement | null {
+  const session = useStore(phone.state, (state) => state.session);
+  const backgroundColor = useColors().board;
+  if (!session) return null;
+  return (
+    <SessionContext key={session.me.getState().technician.id} value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        <FormatsProvider>
+          <ConsentGate>
+            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+            <Listeners session={session} />
+          </ConsentGate>
+        </FormatsProvider>
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,64 @@
+import { SECOND_MS } from '@field-repair/core';
+import { t } from '@lingui/core/macro';
+import { useEffect, useState } from 'react';
+import { phone } from '../../platform/phone.ts';
+import { notSavedWords, requestWords } from '../words/failure-words.ts';
+
+type Refusal = Extract<Awaited<ReturnType<typeof phone.signIn>>, { ok: false }>;
+
+export function refusalWords(code: Refusal['code']): string {
+  switch (code) {
+    case 'invalid':
+    case 'invalid_credentials':
+      return t`Wrong account or password`;
+    case 'account_not_active':
+      return t`Account not active; contact your company`;
+    case 'not_saved':
+      return notSavedWords();
+    default:
+      return requestWords(code);
+  }
+}
+
+interface SigningIn {
+  signIn: (account: string, password: string, server: string) => Promise<void>;
+  refusal: Refusal['code'] | null;
+  /** A lockout is on a name, so someone else can still sign in on this phone. */
+  lockout: { account: string; wait: string } | null;
+}
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+export function useSignIn(): SigningIn {
+  const [refusal, setRefusal] = useState<Refusal['code'] | null>(null);
+  const [lock, setLock] = useState<{ account: string; until: number } | null>(null);
+  const [now, setNow] = useState(Date.now);
+
+  useEffect(() => {
+    if (!lock) return;
+    const timer = setInterval(() => {
+      setNow(Date.now());
+      if (Date.now() < lock.until) return;
+      setLock(null);
+      setRefusal(null);
+    }, SECOND_MS);
+    return () => clearInterval(timer);
+  }, [lock]);
+
+  const seconds = lock ? Math.max(0, Math.ceil((lock.until - now) / SECOND_MS)) : 0;
+  const wait = `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
+  return {
+    refusal,
+    lockout: lock && { account: lock.account, wait },
+    async signIn(account, password, server) {
+      setRefusal(null);
+      setLock(null);
+      const result = await phone.signIn(account, password, server);
+      if (result.ok) return;
+      setRefusal(result.code);
+      if (result.code !== 'locked_out' && result.code !== 'rate_limited') return;
+      setNow(Date.now());
+      setLock({ account, until: Date.now() + (result.retry_after_ms ?? 0) });
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { totalCents, type Item, type Signature } from '@field-repair/core';
+import { useLingui } from '@lingui/react/macro';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button } from '../../ui/button.tsx';
+import { Docket } from '../../ui/docket.tsx';
+import { Row } from '../../ui/layout.tsx';
+import { Screen, TitleBar } from '../../ui/screen.tsx';
+import { Overlay } from '../../ui/sheet.tsx';
+import { Themed } from '../../ui/theme.tsx';
+import { BillLines, TotalLine } from '../bill/bill-lines.tsx';
+import { SignaturePad, type Strokes } from './signature-pad.tsx';
+
+interface SignatureScreenProps {
+  items: readonly Item[];
+  onSigned: (signature: Signature) => void;
+  onClose: () => void;
+}
+
+/** The pad is outside the scrolling bill, so a stroke never moves the page. */
+export function SignatureScreen({ items, onSigned, onClose }: SignatureScreenProps): ReactElement {
+  const { t } = useLingui();
+  const [strokes, setStrokes] = useState<Strokes>([]);
+  const lines = useMemo(() => <BillLines items={items} />, [items]);
+  const blank = strokes.length === 0;
+  return (
+    <Overlay label={t`Customer signature`} onClose={onClose}>
+      <Themed scheme="light">
+        <Screen
+          header={<TitleBar title={t`Check the bill and sign`} leave={onClose} />}
+          footer={
+            <>
+              <TotalLine cents={totalCents(items)} />
+              <SignaturePad strokes={strokes} onChange={setStrokes} />
+              <Row stretch>
+                <Button beside label={t`Clear`} disabled={blank} onPress={() => setStrokes([])} />
+                <Button
+                  kind="main"
+                  grow
+                  label={t`Confirm`}
+                  disabled={blank}
+                  onPress={() => onSigned({ strokes })}
+                />
+              </Row>
+            </>
+          }
+        >
+          <Docket pad="lg">{lines}</Docket>
+        </Screen>
+      </Themed>
+    </Overlay>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ActionItem } from '@field-repair/client';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Docket, Section } from '../../ui/docket.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { Screen, TitleBar } from '../../ui/screen.tsx';
+import { ShortList } from '../../ui/short-list.tsx';
+import { useSession } from '../session/session.ts';
+import { useFormats } from '../words/formats.tsx';
+import { joined, stepNames } from '../words/order-words.ts';
+import { AttentionCard, UnreadableCard } from './attention-card.tsx';
+import { UploadProgress } from './upload-progress.tsx';
+import { useRefresh } from './use-refresh.ts';
+
+function WaitingRow({ item }: { item: ActionItem }): ReactElement {
+  const { t } = useLingui();
+  const when = useFormats().when(item.body.occurred_at);
+  if (item.kind === 'duty') {
+    return (
+      <ListRow
+        icon="clock"
+        label={item.body.on_duty ? t`Go on duty` : t`Go off duty`}
+        detail={when}
+      />
+    );
+  }
+  const label =
+    item.kind === 'unapplied' ? t`Bill for dispatch to review` : t(stepNames[item.body.type]);
+  return (
+    <ListRow icon="docket" label={label} detail={joined(item.order_number, when)}>
+      <UploadProgress itemId={item.id} />
+    </ListRow>
+  );
+}
+
+export function SyncScreen(): ReactElement {
+  const { t } = useLingui();
+  const { outbox, connection } = useSession();
+  const actions = useStore(outbox, (state) => state.actions);
+  const attention = useStore(outbox, (state) => state.attention);
+  const unreadable = useStore(outbox, (state) => state.unreadable);
+  const pings = useStore(outbox, (state) => state.ping_count);
+  const reachable = useStore(connection, (state) => state.reachable);
+  const { refreshing, refresh } = useRefresh();
+  const waiting = actions.length + pings > 0;
+  const stopped = attention.length + unreadable.length > 0;
+
+  return (
+    <Screen
+      header={<TitleBar title={t`Sync`} />}
+      footer={
+        <Button
+          kind={waiting || !reachable ? 'main' : 'outline'}
+          label={waiting || !reachable ? t`Retry` : t`Check for new orders`}
+          onPress={refresh}
+          busy={refreshing}
+        />
+      }
+    >
+      {!reachable && (
+        <Banner
+          tone="amber"
+          icon="sync"
+          message={t`No connection to the server`}
+          detail={t`Carry on working. If this Wi-Fi wants you to sign in, do that or use mobile data.`}
+        />
+      )}
+      {stopped && (
+        <Section title={t`Needs attention`}>
+          {attention.map((entry) => (
+            <AttentionCard key={entry.id} entry={entry} />
+          ))}
+          {unreadable.map((item) => (
+            <UnreadableCard key={item.key} item={item} />
+          ))}
+        </Section>
+      )}
+      {waiting && (
+        <Section title={t`Waiting to be sent`}>
+          <ShortList items={actions}>{(item) => <WaitingRow item={item} />}</ShortList>
+          {pings > 0 && (
+            <Docket>
+              <ListRow icon="pin" label={t`Location updates`} value={String(pings)} />
+            </Docket>
+          )}
+        </Section>
+      )}
+      {!waiting && !stopped && (
+        <EmptyState
+          icon="check"
+          title={t`Everything is sent`}
+          hint={t`Dispatch has all that you did on this phone.`}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { addDays, dayBounds, toIso, type LocalDate, type Order } from '@field-repair/core';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Docket, Section } from '../../ui/docket.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { themedStyles } from '../../ui/theme.tsx';
+import { size } from '../../ui/tokens.ts';
+import { useCompany } from '../session/session.ts';
+import { useFormats } from '../words/formats.tsx';
+import { dateWords } from '../words/time-words.ts';
+
+/** Each day of the month with its first moment, as text that compares with an order's times. */
+function daysOfMonth(today: LocalDate, timeZone: string): { date: LocalDate; from: string }[] {
+  const month = today.slice(0, 7);
+  return Array.from({ length: 31 }, (_, index) => addDays(`${month}-01`, index))
+    .filter((date) => date.startsWith(month))
+    .map((date) => ({ date, from: toIso(dayBounds(date, timeZone).from) }));
+}
+
+export function MonthChart({
+  orders,
+  chosen,
+}: {
+  orders: readonly Order[];
+  chosen: LocalDate;
+}): ReactElement | null {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const { timezone } = useCompany();
+  const { today, money } = useFormats();
+  const days = useMemo(() => daysOfMonth(today, timezone), [today, timezone]);
+  const { sales, count } = useMemo(() => {
+    const month = { sales: days.map(() => 0), count: 0 };
+    for (const { settled_at, total_cents } of orders) {
+      const day = settled_at ? days.findLastIndex(({ from }) => from <= settled_at) : -1;
+      if (day < 0) continue;
+      month.sales[day] = (month.sales[day] ?? 0) + (total_cents ?? 0);
+      month.count += 1;
+    }
+    return month;
+  }, [orders, days]);
+  if (count === 0) return null;
+
+  const highest = Math.max(1, ...sales);
+  const best = money(Math.max(...sales));
+  return (
+    <Section title={t`This month`}>
+      <Docket pad="lg" gap="md">
+        <Row spread wrap>
+          <Text variant="title">{money(sales.reduce((sum, cents) => sum + cents))}</Text>
+          <Text color="faded">{t`${plural(count, { one: '# order', other: '# orders' })}`}</Text>
+        </Row>
+        <Column gap="xs">
+          <View
+            accessible
+            role="img"
+            aria-label={t`Sales by day. The best day brought ${best}.`}
+            style={styles.chart}
+          >
+            {days.map(({ date }, index) => (
+              <View
+                key={date}
+                style={[
+                  styles.bar,
+                  { height: `${(100 * (sales[index] ?? 0)) / highest}%` },
+                  date === chosen && styles.chosen,
+                  date > today && styles.ahead,
+                ]}
+              />
+            ))}
+          </View>
+          <Row spread>
+            {[days[0], days.at(-1)].map((day) => (
+              <Text key={day?.date} variant="small" color="faded">
+                {day && dateWords(day.date, 'day')}
+              </Text>
+            ))}
+          </Row>
+        </Column>
+      </Docket>
+    </Section>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: size.stroke, height: size.chart },
+  bar: { flex: 1, minHeight: size.stroke, backgroundColor: colors.edge },
+  chosen: { backgroundColor: colors.carbon },
+  ahead: { backgroundColor: colors.rule },
+}));

@@ -1,0 +1,121 @@
+import { addDays, cashUp, DAY_MS, isOutstanding, limits, type Order } from '@field-repair/core';
+import { useLingui } from '@lingui/react/macro';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { IconButton } from '../../ui/button.tsx';
+import { Section } from '../../ui/docket.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { Screen, TitleBar } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { OrderLines } from '../bill/order-lines.tsx';
+import { useCompany, useSession } from '../session/session.ts';
+import { useFormats, ZoneNote } from '../words/formats.tsx';
+import { dateWords, dayWords } from '../words/time-words.ts';
+import { DayFigures, MoneyTaken } from './day-figures.tsx';
+import { MonthChart } from './month-chart.tsx';
+
+/** As far back as the phone holds every bill of a day. */
+const MOST_DAYS_BACK = limits.doneListedMs / DAY_MS;
+
+const latestFirst = (a: Order, b: Order): number =>
+  (a.settled_at ?? '') < (b.settled_at ?? '') ? 1 : -1;
+
+function Bills({
+  title,
+  orders,
+}: {
+  title: string;
+  orders: readonly Order[];
+}): ReactElement | null {
+  const { money } = useFormats();
+  if (orders.length === 0) return null;
+  const sum = orders.reduce((total, order) => total + (order.total_cents ?? 0), 0);
+  return (
+    <Section title={title} aside={money(sum)}>
+      <OrderLines orders={[...orders].sort(latestFirst)} />
+    </Section>
+  );
+}
+
+export function TodayScreen(): ReactElement {
+  const { t } = useLingui();
+  const { timezone } = useCompany();
+  const { today } = useFormats();
+  const all = useStore(useSession().orders, (orders) => orders.all);
+  // Counted back from today, so that a screen left open moves on at midnight.
+  const [daysBack, setDaysBack] = useState(0);
+  const date = addDays(today, -daysBack);
+
+  const confirmed = useMemo(() => all.map((order) => order.confirmed), [all]);
+  const day = useMemo(() => cashUp(confirmed, date, timezone), [confirmed, date, timezone]);
+  const { waiting, unsentCash } = useMemo(() => {
+    const unsent = all.filter(({ queued }) => queued.length > 0);
+    const tapped = cashUp(unsent, date, timezone);
+    const known = cashUp(
+      unsent.map((order) => order.confirmed),
+      date,
+      timezone,
+    );
+    return {
+      waiting: [
+        ...tapped.settled.filter((order) => !order.confirmed.settled_at),
+        ...tapped.collected_later.filter(
+          (order) => order.confirmed.settled_at && !order.confirmed.collected_at,
+        ),
+      ],
+      unsentCash: tapped.collected_cents.cash - known.collected_cents.cash,
+    };
+  }, [all, date, timezone]);
+
+  const header = (
+    <TitleBar
+      title={dayWords(date, today)}
+      leave="none"
+      end={
+        <>
+          <IconButton
+            repeatable
+            icon="back"
+            color="onBinding"
+            label={t`Previous day`}
+            disabled={daysBack >= MOST_DAYS_BACK}
+            onPress={() => setDaysBack(daysBack + 1)}
+          />
+          <Text strong color="onBindingFaded" maxScale={1.2}>
+            {dateWords(date, 'withWeekday')}
+          </Text>
+          <IconButton
+            repeatable
+            icon="forward"
+            color="onBinding"
+            label={t`Next day`}
+            disabled={daysBack === 0}
+            onPress={() => setDaysBack(daysBack - 1)}
+          />
+        </>
+      }
+    />
+  );
+
+  return (
+    <Screen inTabs header={header}>
+      {day.completed_count > 0 && <DayFigures day={day} />}
+      {day.completed_count === 0 && waiting.length === 0 && (
+        <EmptyState
+          icon="chart"
+          title={daysBack === 0 ? t`No completed orders today` : t`No completed orders that day`}
+          hint={daysBack === 0 ? t`Your sales and cash add up here as you settle.` : undefined}
+        />
+      )}
+      <Bills title={t`Waiting to be sent`} orders={waiting} />
+      {day.completed_count + day.collected_later.length + unsentCash > 0 && (
+        <MoneyTaken day={day} unsentCash={unsentCash} />
+      )}
+      <MonthChart orders={confirmed} chosen={date} />
+      <Bills title={t`Still unpaid, all days`} orders={all.filter(isOutstanding)} />
+      <Bills title={t`Settled orders`} orders={day.settled} />
+      <Bills title={t`Collected after the visit`} orders={day.collected_later} />
+      <ZoneNote />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type {
+  NoteKind,
+  Order,
+  OrderStatus,
+  PaymentChannel,
+  PaymentMethod,
+  StepType,
+} from '@field-repair/core';
+import { i18n, type MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import type { Tone } from '../../ui/tokens.ts';
+
+export const statuses: Record<OrderStatus, { name: MessageDescriptor; tone: Tone }> = {
+  assigned: { name: msg`New`, tone: 'red' },
+  accepted: { name: msg`Accepted`, tone: 'carbon' },
+  in_progress: { name: msg`In progress`, tone: 'amber' },
+  settled: { name: msg`Settled`, tone: 'green' },
+  declined: { name: msg`Declined`, tone: 'faded' },
+  cancelled: { name: msg`Cancelled`, tone: 'faded' },
+};
+
+export const stepNames: Record<StepType, MessageDescriptor> = {
+  accept: msg`Accept`,
+  decline: msg`Decline`,
+  start: msg`Start work`,
+  estimate: msg`Update estimate`,
+  note: msg`Tell dispatch`,
+  settle: msg`Settle`,
+  collect: msg`Mark as collected`,
+};
+
+export const noteNames: Record<Exclude<NoteKind, 'other'>, MessageDescriptor> = {
+  customer_not_home: msg`Customer not home`,
+  waiting_for_parts: msg`Waiting for parts`,
+};
+
+export const methodNames: Record<PaymentMethod, MessageDescriptor> = {
+  cash: msg`Cash`,
+  transfer: msg`Transfer`,
+  card: msg`Card`,
+  unpaid: msg`Unpaid`,
+};
+
+export const channelNames: Record<PaymentChannel, MessageDescriptor> = {
+  wechat: msg`WeChat Pay`,
+  alipay: msg`Alipay`,
+};
+
+/** The parts that are there, on one line. */
+export function joined(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function paymentWords(method: PaymentMethod, channel: PaymentChannel | null): string {
+  return joined(i18n._(methodNames[method]), channel && i18n._(channelNames[channel]));
+}
+
+export function noteWords(note: { kind: NoteKind; text: string }): string {
+  return joined(note.kind !== 'other' && i18n._(noteNames[note.kind]), note.text);
+}
+
+/** How a bill was paid in the end: at the door, or when it was collected later. */
+export function orderPaymentWords(order: Order): string {
+  if (order.collected_method) return paymentWords(order.collected_method, order.collected_channel);
+  return order.payment_method ? paymentWords(order.payment_method, order.payment_channel) : '';
+}

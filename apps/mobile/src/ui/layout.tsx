@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space, type Space } from './tokens.ts';
+
+interface LayoutProps extends ViewProps {
+  gap?: Space;
+  pad?: Space;
+  /** Takes the room that is left in its parent. */
+  grow?: boolean;
+}
+
+export function Column({
+  gap = 'none',
+  pad = 'none',
+  grow,
+  center,
+  style,
+  ...rest
+}: LayoutProps & { center?: boolean }): ReactElement {
+  const spacing = { gap: space[gap], padding: space[pad] };
+  return <View {...rest} style={[spacing, grow && styles.grow, center && styles.center, style]} />;
+}
+
+interface RowProps extends LayoutProps {
+  /** Pushes the children to both ends. */
+  spread?: boolean;
+  wrap?: boolean;
+  top?: boolean;
+  /** Makes the children as tall as each other. */
+  stretch?: boolean;
+}
+
+export function Row({
+  gap = 'sm',
+  spread,
+  wrap,
+  top,
+  stretch,
+  style,
+  ...rest
+}: RowProps): ReactElement {
+  const manner = [styles.row, spread && styles.spread, wrap && styles.wrap, top && styles.top];
+  return <Column {...rest} gap={gap} style={[manner, stretch && styles.stretch, style]} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  center: { alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  stretch: { alignItems: 'stretch' },
+  top: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,114 @@
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button.tsx';
+import { Column, Row } from './layout.tsx';
+import { isSecondTap } from './second-tap.ts';
+import { Text } from './text.tsx';
+import { themedStyles } from './theme.tsx';
+import { radius, size, space } from './tokens.ts';
+
+const RISE = { toValue: 0, duration: 140, easing: Easing.out(Easing.cubic) };
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the app while it is mounted. Android's back button and Escape close it. */
+export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** While it holds typed text, a stray tap beside the sheet does not close it. */
+  holdOpen?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ title, onClose, holdOpen, footer, children }: SheetProps): ReactElement {
+  const { t } = useLingui();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(size.textArea));
+  useEffect(() => {
+    const rise = Animated.timing(translateY, { ...RISE, useNativeDriver: Platform.OS !== 'web' });
+    rise.start();
+    return () => rise.stop();
+  }, [translateY]);
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => isSecondTap(event) || holdOpen || onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+        >
+          <Row style={styles.title}>
+            <Text role="heading" variant="heading" grow>
+              {title}
+            </Text>
+            <IconButton icon="close" color="faded" label={t`Close`} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    backgroundColor: colors.sheet,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  title: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
+}));
