@@ -83,7 +83,7 @@ const config: ExpoConfig = {
       './plugins/with-device-access',
       { schemes: ['amapuri', 'baidumap', 'google.navigation', 'geo'], plainHttp },
     ],
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'zh-Hans'] }],
     [
       'expo-location',

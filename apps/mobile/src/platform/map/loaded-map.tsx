@@ -1,17 +1,22 @@
 import { outlineStyle } from '@field-repair/core/places/outline';
-import { useMemo, useState, type ReactElement } from 'react';
+import { use, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, useColorScheme } from 'react-native';
+import { loadGazetteer } from '../gazetteer.ts';
 import { Canvas } from './canvas.tsx';
 import type { MapProps } from './map-props.ts';
 import { features, LABEL, placeLabels, viewOf, type Size } from './scene.ts';
 
+const gazetteer = loadGazetteer();
+
 export function LoadedMap({ size, ...map }: MapProps & { size: Size }): ReactElement | null {
+  const { placesNear } = use(gazetteer);
   const dark = useColorScheme() === 'dark';
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const styleUrl = map.styleUrl === failedUrl ? null : map.styleUrl;
   const base = useMemo(() => styleUrl ?? outlineStyle({ dark }), [styleUrl, dark]);
   const view = viewOf(map, size, styleUrl === null);
   if (!view) return null;
+  const [lng, lat] = view.center;
 
   return (
     <>
@@ -23,7 +28,7 @@ export function LoadedMap({ size, ...map }: MapProps & { size: Size }): ReactEle
         onBaseFailed={() => setFailedUrl(map.styleUrl)}
       />
       {styleUrl === null &&
-        placeLabels(map, size, view).map(({ name, left, top }) => (
+        placeLabels(placesNear({ lng, lat }), map, size, view).map(({ name, left, top }) => (
           <Text
             key={`${left} ${top}`}
             aria-hidden

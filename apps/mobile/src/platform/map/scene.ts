@@ -1,5 +1,5 @@
 import type { Point } from '@field-repair/core';
-import { placesNear, type NamedPoint } from '@field-repair/core/places/nearby';
+import type { NamedPoint } from '@field-repair/core/places/nearby';
 import type { CircleLayerSpecification, LineLayerSpecification } from 'maplibre-gl';
 import type { MapProps } from './map-props.ts';
 
@@ -114,10 +114,15 @@ export interface PlaceLabel extends NamedPoint {
 export const LABEL: Size = { width: 96, height: 18 };
 
 /** Names of nearby districts for the outline, clear of the pin, the edges and one another. */
-export function placeLabels({ pin }: MapProps, size: Size, view: View): PlaceLabel[] {
+export function placeLabels(
+  near: NamedPoint[],
+  { pin }: MapProps,
+  size: Size,
+  view: View,
+): PlaceLabel[] {
   const taken = pin ? [offset(pin, view)] : [];
   const labels: PlaceLabel[] = [];
-  for (const place of placesNear({ lng: view.center[0], lat: view.center[1] })) {
+  for (const place of near) {
     const { x, y } = offset(place, view);
     const inside = Math.abs(x) < size.width / 2 - 30 && Math.abs(y) < size.height / 2 - 12;
     const clear = taken.every((other) => Math.abs(other.x - x) > 56 || Math.abs(other.y - y) > 22);

@@ -1,4 +1,5 @@
 import type { Cancel, Fix } from '@field-repair/client';
+import { SECOND_MS } from '@field-repair/core';
 import Geolocation from '@react-native-community/geolocation';
 import { addNetworkStateListener } from 'expo-network';
 import { clock, fireOverdueTimers, within } from './clock.ts';
@@ -16,13 +17,22 @@ import { FIX_INTERVAL_MS, toFreshFix, type Position } from './fix.ts';
 const GOOD_ACCURACY_M = 100;
 const QUIET_MS = 2 * FIX_INTERVAL_MS;
 /** The watch reports every second. Passing on one fix in ten keeps the pings within a minute. */
-const SPACING_MS = 10_000;
+const SPACING_MS = 10 * SECOND_MS;
 
 let googleFixAt = -Infinity;
+let lastGood: Fix | null = null;
 
 /** While expo-location gives good fixes, this source keeps quiet. */
 export function noteGoogleFixes(fixes: Fix[]): void {
-  if (fixes.some(isGood)) googleFixAt = clock.now();
+  const good = fixes.filter(isGood).pop();
+  if (!good) return;
+  googleFixAt = clock.now();
+  lastGood = good;
+}
+
+/** An arriving fix fires overdue timers, one of which may ask for a fix: this one will do. */
+export function fixJustHeard(): Fix | null {
+  return lastGood && isRecent(lastGood.taken_at, SECOND_MS) ? lastGood : null;
 }
 
 function isGood(fix: Fix): boolean {
@@ -68,6 +78,7 @@ export function watchAndroid(onFix: (fix: Fix) => void): Cancel {
   const passedOn = { good: -Infinity, poor: -Infinity };
 
   const passOn = (fix: Fix): void => {
+    if (isGood(fix) && !isRecent(googleFixAt, QUIET_MS)) lastGood = fix;
     fireOverdueTimers();
     // Spaced apart, so that a poor fix never crowds out a good one.
     const kind = isGood(fix) ? 'good' : 'poor';

@@ -5,7 +5,7 @@ import * as ExpoLocation from 'expo-location';
 import { AppState, Platform } from 'react-native';
 import { reportError } from '../report-error.ts';
 import { sharingNotice } from '../sharing-notice.ts';
-import { askAndroid, noteGoogleFixes, watchAndroid } from './android-source.ts';
+import { askAndroid, fixJustHeard, noteGoogleFixes, watchAndroid } from './android-source.ts';
 import { within } from './clock.ts';
 import { FIX_INTERVAL_MS, LOCATION_TASK, toFix, toFreshFix } from './fix.ts';
 import { inTurn } from './turns.ts';
@@ -120,6 +120,8 @@ export const location: Location = {
   },
 
   currentFix() {
+    const heard = fixJustHeard();
+    if (heard) return Promise.resolve(heard);
     const fromExpo = ExpoLocation.getCurrentPositionAsync(request).then(toFreshFix);
     return bestOf([within(FIX_INTERVAL_MS, fromExpo), ...(isAndroid ? askAndroid() : [])]);
   },

@@ -1,0 +1,2 @@
+export { bundledGeocoder } from '@field-repair/core/places/geocoder';
+export { placesNear } from '@field-repair/core/places/nearby';
