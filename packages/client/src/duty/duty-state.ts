@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@field-repair/core';
+import { MINUTE_MS, type Point } from '@field-repair/core';
 import { inQueueOrder } from '../outbox/outbox-item.ts';
 import type { LocationAccess } from '../ports.ts';
 import { ONLY, type Snapshot } from '../stored/tables.ts';
@@ -17,6 +17,8 @@ export interface Duty {
 export interface DutyState extends Duty {
   /** Oldest first, alternating. Holds all of today's, and may start earlier. */
   history: readonly DutySwitch[];
+  /** Where the shift's latest ping was taken. */
+  position: Point | null;
   last_fix_at: string | null;
   last_upload_at: string | null;
   /** Null until the system has been asked. */
@@ -41,10 +43,12 @@ export function dutyOf(data: Snapshot): Duty {
 }
 
 export function dutyStateOf(data: Snapshot): Omit<DutyState, 'access'> {
+  const lastPing = data.last_ping.get(ONLY);
   return {
     ...dutyOf(data),
     history: switchesOf(data).filter(({ on_duty }, i, all) => on_duty !== all[i - 1]?.on_duty),
-    last_fix_at: data.last_ping.get(ONLY)?.recorded_at ?? null,
+    position: lastPing ? { lat: lastPing.lat, lng: lastPing.lng } : null,
+    last_fix_at: lastPing?.recorded_at ?? null,
     last_upload_at: data.last_upload.get(ONLY) ?? null,
   };
 }
