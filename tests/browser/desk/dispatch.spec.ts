@@ -179,7 +179,8 @@ test('a lost reply creates one order, and a cut socket catches up', async ({
   await expect(page.getByRole('alert')).toContainText('No connection');
   await firm.assign(null, { customer_name: '断线时' });
   isCut = false;
-  await expect(page.getByRole('row', { name: '断线时' })).toBeVisible();
+  await page.getByRole('row', { name: '断线时' }).getByRole('link').click();
+  await expect(page.getByRole('listitem')).toHaveText([/Order created/]);
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 

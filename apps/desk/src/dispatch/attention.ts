@@ -1,11 +1,22 @@
 import { isUnfinished, MINUTE_MS, type Order } from '@field-repair/core';
 
-export type Attention =
-  'declined' | 'unassigned' | 'technician_gone' | 'note' | 'follow_up' | 'unaccepted';
+/** The most pressing first. */
+const ATTENTIONS = [
+  'declined',
+  'unassigned',
+  'technician_gone',
+  'note',
+  'unaccepted',
+  'follow_up',
+] as const;
+export type Attention = (typeof ATTENTIONS)[number];
+
+export const urgencyRank = (reasons: Attention[]): number =>
+  ATTENTIONS.findIndex((reason) => reasons.includes(reason));
 
 const ACCEPT_WITHIN_MS = 15 * MINUTE_MS;
 
-/** Why an order waits for dispatch, the most pressing reason first. */
+/** Why an order waits for dispatch. */
 export function attentionOf(
   order: Order,
   deactivatedIds: ReadonlySet<string>,
@@ -23,7 +34,7 @@ export function attentionOf(
     follow_up: order.needs_follow_up,
     unaccepted: isPending && isHeld && waitedMs >= ACCEPT_WITHIN_MS,
   };
-  return (Object.keys(reasons) as Attention[]).filter((reason) => reasons[reason]);
+  return ATTENTIONS.filter((reason) => reasons[reason]);
 }
 
 export function isOverdue(order: Order, now: number): boolean {

@@ -3,7 +3,7 @@ import { Scan } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useBoard } from '../api/queries.ts';
 import { Map, type Pin } from '../map/map.tsx';
-import { pointOf } from '../orders/place.ts';
+import { useLocate } from '../orders/geocoding.ts';
 import { orderStatus } from '../orders/wording.ts';
 import { useDesk } from '../shell/desk-context.ts';
 import { orderLink } from '../shell/route.ts';
@@ -13,6 +13,7 @@ import { isStale } from './ranking.ts';
 
 export function DispatchPage(): ReactNode {
   const { now, format } = useDesk();
+  const locate = useLocate();
   const board = useBoard();
   const { orders, waiting } = useWaiting();
   const [focus, setFocus] = useState<{ id?: string; turn: number }>({ turn: 0 });
@@ -20,17 +21,13 @@ export function DispatchPage(): ReactNode {
 
   const waitingIds = new Set(waiting.map(({ order }) => order.id));
   const jobs = (orders.data ?? []).flatMap((order): Pin | [] => {
-    const point = pointOf(order);
+    const point = locate(order);
     if (!point) return [];
     const name = `${order.customer_name} · ${order.address}`;
     const tone = waitingIds.has(order.id) ? 'red' : orderStatus(order).tone;
-    const className = `job-mark ${tone} ${order.place_approximate ? 'approximate' : ''}`;
+    const className = `job-mark ${tone} ${order.place_approximate || order.lat === null ? 'approximate' : ''}`;
     // The list beside the map has the same links, in an order that suits a keyboard.
-    const mark = (
-      <a className={className} href={orderLink(order.id)} title={name} tabIndex={-1}>
-        <small>{order.customer_name}</small>
-      </a>
-    );
+    const mark = <a className={className} href={orderLink(order.id)} title={name} tabIndex={-1} />;
     return { id: order.id, point, mark };
   });
   const people = (board.data ?? []).flatMap((entry): Pin | [] => {

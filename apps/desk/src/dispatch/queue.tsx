@@ -13,7 +13,7 @@ import { Opens } from '../ui/dialog.tsx';
 import { Failure } from '../ui/form.tsx';
 import { Empty, Loaded } from '../ui/loaded.tsx';
 import { Stamp } from '../ui/stamp.tsx';
-import { attentionOf, isOverdue, type Attention } from './attention.ts';
+import { attentionOf, isOverdue, urgencyRank, type Attention } from './attention.ts';
 import { Notices } from './notices.tsx';
 
 interface Waiting {
@@ -31,7 +31,8 @@ export function useWaiting(): Waiting {
   const gone = new Set(useTechnicians().data?.flatMap(({ id, active }) => (active ? [] : id)));
   const waiting = (orders.data ?? [])
     .map((order) => ({ order, reasons: attentionOf(order, gone, now) }))
-    .filter(({ reasons }) => reasons.length > 0);
+    .filter(({ reasons }) => reasons.length > 0)
+    .sort((a, b) => urgencyRank(a.reasons) - urgencyRank(b.reasons));
   return { orders, unapplied, waiting, count: waiting.length + (unapplied.data?.length ?? 0) };
 }
 

@@ -8,7 +8,7 @@ const MOST_LABELS = 8;
 /** The lowest round figure at or above the highest bar. */
 function scaleTop(highest: number): number {
   const power = 10 ** Math.floor(Math.log10(highest));
-  return Math.ceil((2 * highest) / power) * (power / 2);
+  return Math.ceil(highest / power) * power;
 }
 
 /** Sales as bars. The table beneath gives a screen reader the same figures. */

@@ -30,7 +30,7 @@ export function FiguresPage(): ReactNode {
   const lastMonthEnd = addDays(firstOfMonth(today), -1);
   const presets: [string, Range][] = [
     [t`Today`, { from: today, to: today }],
-    [t`14 days`, { from: addDays(today, -13), to: today }],
+    [t`7 days`, { from: addDays(today, -6), to: today }],
     [t`This month`, { from: firstOfMonth(today), to: today }],
     [t`Last month`, { from: firstOfMonth(lastMonthEnd), to: lastMonthEnd }],
   ];

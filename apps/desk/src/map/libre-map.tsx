@@ -63,9 +63,7 @@ export function LibreMap({ pins, view, onPick }: MapProps): ReactNode {
   const frame = useEffectEvent((shown: libre.Map) => {
     const bounds = view.points.reduce((all, point) => all.extend(point), new libre.LngLatBounds());
     // A dialog's map was made before the dialog had a size.
-    shown
-      .resize()
-      .fitBounds(bounds, { padding: 64, maxZoom: styleUrl ? 14 : 10.3, animate: false });
+    shown.resize().fitBounds(bounds, { padding: 64, maxZoom: styleUrl ? 14 : 11, animate: false });
   });
   const hasPoints = view.points.length > 0;
   useEffect(() => {

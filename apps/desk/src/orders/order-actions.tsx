@@ -10,8 +10,8 @@ import { useTechnicianName } from '../api/queries.ts';
 import { useDesk } from '../shell/desk-context.ts';
 import { checked, FieldErrors, typedCents } from '../ui/errors.ts';
 import { Choices, Does, Field, FormDialog, type Values } from '../ui/form.tsx';
+import { useLocate } from './geocoding.ts';
 import { AppointmentField, readAppointment, TechnicianChoices } from './order-fields.tsx';
-import { pointOf } from './place.ts';
 import { paymentText } from './wording.ts';
 
 interface Props {
@@ -40,6 +40,7 @@ function chosenTechnician({ technician_id }: Values): string | null {
 export function AssignDialog({ order }: Props): ReactNode {
   const act = useOrderAction(order);
   const name = useTechnicianName()(order.technician_id);
+  const place = useLocate()(order);
   const customer = order.customer_name;
   return (
     <FormDialog
@@ -51,7 +52,7 @@ export function AssignDialog({ order }: Props): ReactNode {
       {isUnfinished(order) && (
         <p className="banner amber">{t`${name} has accepted this order. Reassigning takes it away and starts it afresh.`}</p>
       )}
-      <TechnicianChoices place={pointOf(order)} initial={undefined} />
+      <TechnicianChoices place={place} initial={undefined} />
     </FormDialog>
   );
 }
@@ -130,12 +131,13 @@ export function FollowUpDialog({ order }: Props): ReactNode {
       key,
     );
   }
+  const place = useLocate()(order);
   const customer = order.customer_name;
   return (
     <FormDialog title={t`Another visit to ${customer}`} action={t`Book follow-up`} submit={submit}>
       <AppointmentField />
       <Field name="fault" label={t`Fault`} rows={2} defaultValue={order.fault} />
-      <TechnicianChoices place={pointOf(order)} initial={order.technician_id} />
+      <TechnicianChoices place={place} initial={order.technician_id} />
       {order.needs_follow_up && (
         <Does
           className="plain"

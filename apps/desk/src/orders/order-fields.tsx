@@ -66,6 +66,7 @@ export function TechnicianChoices({ place, initial }: Props): ReactNode {
           label={t`Technician: free and near first`}
           initial={initial === null ? '' : initial}
           options={[
+            { value: '', label: t`Assign later` },
             ...rank(
               board.filter(({ active }) => active),
               place,
@@ -74,7 +75,6 @@ export function TechnicianChoices({ place, initial }: Props): ReactNode {
               value: entry.id,
               label: <CandidateRow entry={entry} />,
             })),
-            { value: '', label: t`Assign later` },
           ]}
         />
       )}

@@ -1,13 +1,13 @@
 import type { Order, Point } from '@field-repair/core';
 import type { Crs } from '@field-repair/core/places/coordinates';
 import { t } from '@lingui/core/macro';
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useBoard } from '../api/queries.ts';
 import { Map } from '../map/map.tsx';
 import { useDesk } from '../shell/desk-context.ts';
 import { FieldErrors } from '../ui/errors.ts';
 import { Choices, Field } from '../ui/form.tsx';
+import { loadGeocoder, useGeocoder } from './geocoding.ts';
 import { parseCoordinates, pointOf } from './place.ts';
 
 type Place = Pick<Order, 'lat' | 'lng' | 'place_approximate'>;
@@ -19,9 +19,6 @@ interface Picker {
   view: ReactNode;
 }
 
-const loadGeocoder = async (): Promise<typeof import('@field-repair/core/places/geocoder')> =>
-  import('@field-repair/core/places/geocoder');
-
 const placeAt = (point: Point | null, approximate: boolean): Place => ({
   lat: point?.lat ?? null,
   lng: point?.lng ?? null,
@@ -32,12 +29,7 @@ const placeAt = (point: Point | null, approximate: boolean): Place => ({
 export function usePlacePicker(address: string, order?: Order): Picker {
   const hasStreets = useDesk().services.map_style_url !== null;
   const crew = useBoard().data?.flatMap(({ position }) => position ?? []) ?? [];
-  const geocoder = useQuery({
-    queryKey: ['geocoder'],
-    queryFn: loadGeocoder,
-    staleTime: 'static',
-    structuralSharing: false,
-  });
+  const geocoder = useGeocoder();
   const [typed, setTyped] = useState('');
   const [crs, setCrs] = useState<Crs>('gcj02');
   const [clicked, setClicked] = useState<Place | null>(null);
@@ -46,7 +38,7 @@ export function usePlacePicker(address: string, order?: Order): Picker {
   const earlier = order && pointOf(order) && placeAt(pointOf(order), order.place_approximate);
   const kept = address.trim() === order?.address ? earlier : null;
   const chosen = (pasted && placeAt(pasted, false)) ?? clicked ?? kept;
-  const found = geocoder.data?.bundledGeocoder.lookup(address) ?? null;
+  const found = geocoder?.lookup(address) ?? null;
   const place = chosen ?? placeAt(found, true);
   const point = pointOf(place);
 
@@ -54,7 +46,7 @@ export function usePlacePicker(address: string, order?: Order): Picker {
     if (typed.trim() && !pasted) {
       throw new FieldErrors({ coordinates: t`Paste two numbers, such as 121.473700,31.230400.` });
     }
-    return chosen ?? placeAt((await loadGeocoder()).bundledGeocoder.lookup(address), true);
+    return chosen ?? placeAt((await loadGeocoder()).lookup(address), true);
   }
 
   function pick(at: Point): void {

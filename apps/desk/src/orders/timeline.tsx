@@ -40,13 +40,15 @@ export function Timeline({
   createdAt: string;
 }): ReactNode {
   const { format } = useDesk();
+  // Every order starts with an `assign`, even to nobody.
+  const shown = events.filter(({ payload }, index) => index > 0 || payload.technician_id !== null);
   return (
     <ol className="timeline">
       <li>
         <time>{format.time(createdAt)}</time>
         <b>{t`Order created`}</b>
       </li>
-      {events.map((event) => (
+      {shown.map((event) => (
         <Entry key={event.id} event={event} />
       ))}
     </ol>

@@ -111,7 +111,7 @@ fieldset {
   margin-right: 4px;
 }
 .wide .choices.stacked {
-  max-height: 17rem;
+  max-height: clamp(9rem, 100dvh - 34rem, 20rem);
   overflow-y: auto;
 }
 .segments {

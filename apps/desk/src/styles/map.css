@@ -25,16 +25,6 @@
   display: block;
   translate: 0 20px;
 }
-.job-mark small {
-  position: absolute;
-  left: 24px;
-  max-width: 7em;
-  overflow: hidden;
-  color: inherit;
-  font-weight: 600;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
 .map .maplibregl-ctrl.maplibregl-ctrl-attrib {
   background: var(--sheet);
   color: var(--faded);
@@ -64,7 +54,6 @@
   z-index: 4;
 }
 .job-mark {
-  position: relative;
   display: grid;
   place-items: center;
   width: 24px;
