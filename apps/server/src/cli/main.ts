@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { addCompanyCommand } from './company.ts';
+import { addDemoCommand } from './demo.ts';
 import { addKeyCommands } from './key.ts';
 import { addServeCommand } from './serve.ts';
 
@@ -8,6 +9,7 @@ const program = new Command('field-repair')
     'The server of Field Repair Dispatch. Every setting is also an environment variable.',
   )
   .showHelpAfterError();
+addDemoCommand(program);
 addServeCommand(program);
 addCompanyCommand(program);
 addKeyCommands(program);
