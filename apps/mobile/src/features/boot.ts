@@ -1,4 +1,6 @@
 // Runs before the router, and also when the system starts the app with no screen.
+// Expo installs the loader of split bundles, which the Chinese catalog needs at once.
+import 'expo';
 import { startLanguage } from './language/language.ts';
 import { raiseNotifications } from './notices/notifications.ts';
 

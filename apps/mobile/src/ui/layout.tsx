@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, type Space } from './tokens.ts';
 
 interface LayoutProps extends ViewProps {
@@ -10,14 +10,14 @@ interface LayoutProps extends ViewProps {
 }
 
 export function Column({
-  gap = 'none',
-  pad = 'none',
+  gap,
+  pad,
   grow,
   center,
   style,
   ...rest
 }: LayoutProps & { center?: boolean }): ReactElement {
-  const spacing = { gap: space[gap], padding: space[pad] };
+  const spacing = [gap && gaps[gap], pad && pads[pad]];
   return <View {...rest} style={[spacing, grow && styles.grow, center && styles.center, style]} />;
 }
 
@@ -52,3 +52,11 @@ const styles = StyleSheet.create({
   stretch: { alignItems: 'stretch' },
   top: { alignItems: 'flex-start' },
 });
+
+function bySpace(property: 'gap' | 'padding'): Record<string, ViewStyle> {
+  const entries = Object.entries(space).map(([name, points]) => [name, { [property]: points }]);
+  return StyleSheet.create(Object.fromEntries(entries) as Record<string, ViewStyle>);
+}
+
+const gaps = bySpace('gap');
+const pads = bySpace('padding');

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import { loadGazetteer } from '../../platform/gazetteer.ts';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { size } from '../../ui/tokens.ts';
@@ -16,8 +17,7 @@ type Pin = Point & { approximate: boolean };
 function usePin({ lat, lng, place_approximate, address }: Order): Pin | null {
   const { data: found } = useQuery({
     queryKey: ['place', address],
-    queryFn: async () =>
-      (await import('@field-repair/core/places/geocoder')).bundledGeocoder.lookup(address),
+    queryFn: async () => (await loadGazetteer()).bundledGeocoder.lookup(address),
     enabled: lat === null,
     staleTime: Infinity,
   });
