@@ -1,0 +1,73 @@
+import { HOUR_MS, localDateTime } from '@field-repair/core';
+import { accept, addPhotos, openOrder, setDuty, typeLine } from '../../acceptance/steps.ts';
+import { BrowserPhone } from '../phone/browser-phone.ts';
+import { PHONE } from '../support/devices.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { docketOf, fill, goTo, openDesk, press, save, topDialog } from './steps.ts';
+
+test('a desk and a phone take a job from hiring to the figures', async ({
+  page: desk,
+  browser,
+  ownFirm: firm,
+}) => {
+  const password = 'first day 2027';
+  await openDesk(desk, firm, 'technicians');
+  await press(desk, 'Add technician');
+  await save(desk, 'Add technician', {
+    Name: '王建国',
+    'E-mail (optional)': `wang+${firm.company.id}@example.com`,
+    Password: password,
+  });
+  const signInLink = await topDialog(desk).locator('code').innerText();
+  await press(desk, 'Close');
+  await goTo(desk, 'Dispatch');
+
+  const context = await browser.newContext({ ...PHONE, serviceWorkers: 'block' });
+  const phone = new BrowserPhone(await context.newPage());
+  await phone.open(signInLink);
+  await phone.type('Password', password);
+  await phone.tap('button', 'Sign in');
+  await phone.tap('button', 'Allow while using');
+  await setDuty(phone, true);
+  const card = desk.getByRole('article', { name: '王建国' });
+  await expect(card).toContainText('Free');
+  await expect(desk.getByRole('region', { name: 'Positions' })).toContainText('王建国');
+
+  await press(desk, 'New order');
+  await fill(desk, {
+    Customer: '周敏',
+    Phone: '13900001111',
+    Address: '上海市黄浦区南京东路100号',
+    Fault: '空调漏水',
+  });
+  await desk.getByRole('radio', { name: /^王建国.*km/ }).check();
+  await save(desk, 'Create order');
+  const [order] = (await firm.console('GET', '/orders')).orders;
+
+  await openOrder(phone, order);
+  await accept(phone);
+  await expect(card).toContainText('Busy');
+  const estimate = Date.parse((await firm.detail(order)).order.estimated_done_at);
+  expect((estimate - Date.now()) / HOUR_MS).toBeCloseTo(2, 1);
+  await expect(card).toContainText(localDateTime(estimate, firm.company.timezone).slice(-5));
+
+  await docketOf(desk, '周敏', 'Under way').getByRole('link').click();
+  await phone.tap('button', 'Start work');
+  await expect(topDialog(desk)).toContainText('Work started');
+  await phone.tap('button', 'Settle');
+  await typeLine(phone, '排水管', '2', '65.25');
+  await phone.tap('radio', 'Cash');
+  await addPhotos(phone, 2);
+  await phone.tap('button', 'Submit');
+  await expect(desk.getByRole('row', { name: 'Total' })).toContainText('¥130.50');
+  for (const name of ['Photo 1', 'Photo 2']) {
+    await expect(desk.getByRole('img', { name })).toHaveJSProperty('naturalWidth', 640);
+  }
+
+  await press(desk, 'Close');
+  await expect(card).toContainText('Free');
+  await goTo(desk, 'Figures');
+  const days = desk.getByRole('region', { name: 'By date' });
+  await expect(days.getByRole('cell')).toHaveText([/\d/, '1', '¥130.50', /./]);
+  await context.close();
+});
