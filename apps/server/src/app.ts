@@ -89,9 +89,9 @@ export async function buildApp(context: Context, extra: Subject[] = []): Promise
 
   await applyConventions(app, clock);
   await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
+  await compressReplies(app);
   await servePages(app, '/', settings.WEB_DIR);
   await servePages(app, '/desk', settings.DESK_DIR);
-  await compressReplies(app);
   await serveOpenApi(app);
 
   routesFor(app, { prefix: '', tag: 'Operations' })('GET /healthz', {

@@ -1,5 +1,9 @@
 import { toHalfWidth } from '@field-repair/core';
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import {
+  parsePhoneNumberFromString,
+  type CountryCode,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
 import * as z from 'zod';
 
 /** Text copied from a contact card or a chat carries invisible direction marks. */
@@ -12,11 +16,16 @@ function plain(typed: string): string {
     .toLowerCase();
 }
 
-/** In E.164, or null when the text is not one whole phone number. */
-export function phoneName(typed: string, defaultCountry: CountryCode): string | null {
+function parsePhone(typed: string, defaultCountry: CountryCode): PhoneNumber | undefined {
   const digits = plain(typed).replace(/[ ()]/g, '');
   const phone = parsePhoneNumberFromString(digits, { defaultCountry, extract: false });
-  return phone?.isValid() && !phone.ext ? phone.number : null;
+  return phone?.ext ? undefined : phone;
+}
+
+/** In E.164, or null when the text is not one whole phone number. The full data spots a lost digit. */
+export function phoneName(typed: string, region: CountryCode): string | null {
+  const phone = parsePhone(typed, region);
+  return phone?.isValid() ? phone.number : null;
 }
 
 export function emailName(typed: string): string | null {
@@ -26,7 +35,8 @@ export function emailName(typed: string): string | null {
 
 /** The one spelling under which an account is found and a name is locked. */
 export function accountName(typed: string, region: CountryCode): string {
-  return phoneName(typed, region) ?? plain(typed);
+  // Not checked for validity, so that newer numbering data cannot shut an account out.
+  return parsePhone(typed, region)?.number ?? plain(typed);
 }
 
 export function namesOf(account: { phone: string | null; email: string | null }): string[] {

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import serveFiles from '@fastify/static';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { notFound, Refusal } from '../refusal.ts';
 import { isApi } from './conventions.ts';
 import { sendRefusal } from './problems.ts';
@@ -29,17 +29,21 @@ export async function servePages(
         preCompressed: true,
         dotfiles: 'ignore',
         cacheControl: false,
+        acceptRanges: false,
         suppressWarning: true,
         setHeaders(reply, path) {
           const isHashed = HASHED.test(relative(root, path));
           reply.header('cache-control', isHashed ? 'max-age=31536000, immutable' : 'no-cache');
         },
       });
-      pages.setNotFoundHandler((request, reply) => {
+      const sendApp = (request: FastifyRequest, reply: FastifyReply): FastifyReply => {
         if (!isScreen(request)) return sendRefusal(reply, notFound);
         if (!existsSync(join(root, 'index.html'))) return sendRefusal(reply, notBuilt);
         return reply.code(200).sendFile('index.html');
-      });
+      };
+      pages.setNotFoundHandler(sendApp);
+      // Without its slash, the prefix would fall to the app that is served at the root.
+      if (prefix !== '/') pages.get('', sendApp);
     },
     { prefix },
   );

@@ -1,4 +1,9 @@
-import { localDate, type DailyFigures, type LocalDate } from '@field-repair/core';
+import {
+  localDate,
+  type DailyFigures,
+  type LocalDate,
+  type PaymentMethod,
+} from '@field-repair/core';
 import type { DailyStat, DateRange, TechnicianTotals } from '@field-repair/core/console';
 import { sql } from 'kysely';
 import type { CompanyScope, Context, TechnicianScope } from '../context.ts';
@@ -9,6 +14,14 @@ import { listTechnicians } from '../technicians/queries.ts';
 export interface Days {
   from: LocalDate;
   to: LocalDate;
+}
+
+interface Sum {
+  technician_id: string | null;
+  method: PaymentMethod | null;
+  count: number;
+  cents: number;
+  owed: number;
 }
 
 const figureColumns = ['date', 'completed_count', 'sales_cents', 'avg_minutes'] as const;
@@ -49,11 +62,10 @@ export async function totalsOf(
   scope: CompanyScope,
   days: Days,
 ): Promise<TechnicianTotals[]> {
-  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the query is the type
   const sums = (
     day: 'settled_date' | 'collected_date',
     method: 'payment_method' | 'collected_method',
-  ) =>
+  ): Promise<Sum[]> =>
     db
       .selectFrom('work_order')
       .select(['technician_id', `${method} as method`])

@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { createLog } from '../log.ts';
+import { openSocket } from '../testing/caller.ts';
+import { foundFirm } from '../testing/firm.ts';
+import { startPostgres } from '../testing/postgres.ts';
+import { startTestServer } from '../testing/test-server.ts';
+import { virtualClock } from '../testing/virtual-clock.ts';
+
+it('syncs every SQLite commit, answers 503 while it is full, and logs no customer', async () => {
+  let logged = '';
+  const log = createLog('debug', { write: (line) => (logged += line) });
+  const server = await startTestServer({ clock: virtualClock(), log });
+  onTestFinished(server.close);
+  const pragma = async (text: string) =>
+    (await sql.raw(`pragma ${text}`).execute(server.db)).rows[0];
+  expect([await pragma('synchronous'), await pragma('journal_mode')]).toEqual([
+    { synchronous: 2 },
+    { journal_mode: 'wal' },
+  ]);
+
+  const firm = await foundFirm(server);
+  const order = await firm.order();
+  const edit = () =>
+    firm.desk.call(`PATCH /orders/${order.id}?q=漕溪北路`, { fault: '漕溪北路'.repeat(500) });
+  await pragma('max_page_count = 1');
+  expect((await edit()).code).toBe('unavailable');
+  await pragma('max_page_count = 100000');
+  expect((await edit()).body.order.version).toBe(2);
+  expect(logged).toContain('full');
+  expect(logged).not.toMatch(new RegExp(`漕溪|%E6|13700001111|${firm.key}`));
+});
+
+it('answers 503 while PostgreSQL is away, then recovers and makes sockets fetch again', async () => {
+  const postgres = await startPostgres();
+  onTestFinished(postgres.destroy);
+  const start = async (seed: number) => {
+    const settings = { DATABASE_URL: postgres.url };
+    const server = await startTestServer({
+      clock: virtualClock(),
+      seed,
+      log: createLog('silent'),
+      settings,
+    });
+    onTestFinished(server.close);
+    return server;
+  };
+  const [one, two] = await Promise.all([start(1), start(2)]);
+  const firm = await foundFirm(one);
+  const connect = () => openSocket(two, 'technician', firm.wang.tokens.access_token);
+  const before = await connect();
+
+  await postgres.stop('immediate');
+  for (const answer of [
+    await firm.wang.call('GET /orders'),
+    await firm.wang.call('POST /pings', { pings: [] }),
+  ]) {
+    expect(answer).toMatchObject({ status: 503, code: 'unavailable' });
+  }
+  expect((await one.app.inject('/healthz')).statusCode).toBe(503);
+
+  await postgres.start();
+  await vi.waitFor(() => expect(before.closedWith).toBe(1012), 30_000);
+  // Each process closes the sockets once as it comes back, so a client may connect twice.
+  await vi.waitFor(async () => {
+    const socket = await connect();
+    const order = await firm.order();
+    await vi.waitFor(() => expect(socket.messages).toContainEqual({ type: 'order', order }));
+  }, 30_000);
+}, 120_000);

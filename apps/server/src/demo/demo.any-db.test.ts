@@ -1,0 +1,70 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { API_PATH, DAY_MS, HOUR_MS, orderStatusSchema } from '@field-repair/core';
+import { CONSOLE_PATH } from '@field-repair/core/console';
+import { expect, it, onTestFinished } from 'vitest';
+import { buildApp } from '../app.ts';
+import { readSettings } from '../settings.ts';
+import { openContext } from '../system.ts';
+import { caller } from '../testing/caller.ts';
+import { cheapHasher, memoryPhotoStore } from '../testing/stand-ins.ts';
+import { virtualClock } from '../testing/virtual-clock.ts';
+import { openDemo } from './folder.ts';
+import { demoRoutes } from './routes.ts';
+
+it('shows every feature, keeps the day’s work, and starts afresh days later, even at midnight', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'field-repair-demo-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const [clock, photos] = [virtualClock('2027-03-01T01:00:00Z'), memoryPhotoStore()];
+  const open = async () => ({
+    ...(await openContext(readSettings({ DATA_DIR: folder }))),
+    clock,
+    photos,
+    passwords: cheapHasher,
+  });
+
+  async function start(check: (desk, wang) => Promise<void>) {
+    const { context, consoleKey } = await openDemo(folder, open, () => {});
+    const app = await buildApp(context, [demoRoutes]);
+    const { access_token } = await caller({ app }, () => undefined, API_PATH).ok(
+      'POST /demo/token',
+    );
+    await check(
+      caller({ app }, () => consoleKey, CONSOLE_PATH),
+      caller({ app }, () => access_token),
+    );
+    await app.close();
+    await context.database.close();
+  }
+  async function isWhole(desk, wang) {
+    const { orders } = await desk.ok('GET /orders?limit=1000');
+    expect(new Set(orders.map((order) => order.status))).toEqual(
+      new Set(orderStatusSchema.options),
+    );
+    for (const field of ['open_note', 'needs_follow_up', 'follow_up_of', 'collected_at']) {
+      expect(
+        orders.some((order) => order[field]),
+        field,
+      ).toBe(true);
+    }
+    expect((await desk.ok('GET /unapplied-settlements')).settlements).toHaveLength(1);
+    expect(
+      (await desk.ok('GET /board')).technicians.filter(({ position }) => position),
+    ).toHaveLength(3);
+    expect((await desk.ok('GET /company')).company.name).toBe('申城家电维修');
+    expect((await wang.ok('GET /stats/daily')).completed_count).toBe(2);
+  }
+
+  await start(async (desk, wang) => {
+    await isWhole(desk, wang);
+    await desk.ok('PATCH /company', { name: '我的店' });
+  });
+  await clock.advance(14 * HOUR_MS);
+  await start(async (desk) => expect((await desk.ok('GET /company')).company.name).toBe('我的店'));
+  await clock.advance(3 * DAY_MS + HOUR_MS);
+  await start(isWhole);
+
+  await rm(join(folder, 'demo.json'));
+  await expect(openDemo(folder, open, () => {})).rejects.toThrow('did not make');
+}, 120_000);

@@ -1,0 +1,94 @@
+import { expect, it } from 'vitest';
+import { caller } from '../testing/caller.ts';
+import { addressOf, operationsOf, samplesFor } from '../testing/every-route.ts';
+import { foundFirm } from '../testing/firm.ts';
+import { allRows, useServer } from '../testing/use-server.ts';
+
+const world = useServer();
+const MARK = 'private-to-wang';
+
+/** These take their secret in the body or the first message; their own tests cover that. */
+const UNGUARDED = [
+  'GET /console/live',
+  'GET /healthz',
+  'GET /live',
+  'POST /auth/refresh',
+  'POST /auth/sign-in',
+  'POST /auth/sign-out',
+];
+
+it('gives no token, a colleague and another company nothing that is not theirs, on any route', async () => {
+  const { server } = world;
+  const [firm, rival] = [await foundFirm(server), await foundFirm(server)];
+  const colleague = await firm.hire();
+  const samples = await samplesFor(firm, MARK);
+  const operations = await operationsOf(server);
+  expect(operations.map(({ name }) => name).sort(), 'every route needs a sample').toEqual(
+    Object.keys(samples).sort(),
+  );
+  expect(
+    operations
+      .filter(({ scheme }) => !scheme)
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(UNGUARDED);
+
+  const guarded = operations.filter(({ scheme }) => scheme);
+  const call = (bearer: string | undefined, name: string) =>
+    caller(server, () => bearer, '').call(addressOf(name, samples[name]), samples[name].body);
+  const rowsBefore = await allRows(server);
+  const { access_token: token } = firm.wang.tokens;
+
+  for (const { name, scheme } of guarded) {
+    const wrongKind = scheme === 'consoleKey' ? token : firm.key;
+    for (const bearer of [
+      undefined,
+      'nonsense',
+      `${token.slice(0, token.lastIndexOf('.'))}.`,
+      wrongKind,
+    ]) {
+      expect((await call(bearer, name)).code, name).toBe('unauthorized');
+    }
+  }
+  expect(await allRows(server)).toEqual(rowsBefore);
+
+  // An amount, a count and a latitude that only the owner's figures and trail have.
+  const secrets = new RegExp(
+    `${MARK}|${firm.wang.id}|31\\.7777|"(completed_count|sales_cents)":[1-9]`,
+  );
+  for (const { name, scheme } of guarded) {
+    const strangers =
+      scheme === 'consoleKey'
+        ? [rival.key]
+        : [rival.wang.tokens.access_token, colleague.tokens.access_token];
+    for (const bearer of strangers) {
+      const { code, body, bytes } = await call(bearer, name);
+      if (samples[name].params) expect([code, body.order], name).toEqual(['not_found', undefined]);
+      const isFirmWide = name === 'GET /price-list' && bearer === colleague.tokens.access_token;
+      expect(isFirmWide ? JSON.stringify(body.recent) : bytes.toString(), name).not.toMatch(
+        secrets,
+      );
+    }
+  }
+  const strangerIds = new RegExp(
+    [
+      rival.company.id,
+      rival.wang.id,
+      colleague.id,
+      rival.wang.technician.auth_user_id,
+      colleague.technician.auth_user_id,
+    ].join('|'),
+  );
+  const ofTheOwner = (rows) =>
+    Object.values<string[]>(rows)
+      .flat()
+      .filter((row) => !strangerIds.test(row) && !row.includes('"password_hash"'));
+  expect(ofTheOwner(await allRows(server))).toEqual(ofTheOwner(rowsBefore));
+
+  // The refusals above mean something only if the same requests work for their owner.
+  samples['POST /console/technicians'].body.email = 'not-yet-taken@example.com';
+  for (const { name, scheme } of guarded) {
+    const { status, bytes } = await call(scheme === 'consoleKey' ? firm.key : token, name);
+    expect(status, `${name}: ${bytes.toString().slice(0, 300)}`).toBeLessThan(300);
+  }
+});

@@ -1,0 +1,36 @@
+import type { FastifyInstance } from 'fastify';
+import * as z from 'zod';
+import type { Context } from '../context.ts';
+import type { AddRoute } from '../http/routes.ts';
+import { Refusal } from '../refusal.ts';
+import { PROBE_PATH } from './start-checks.ts';
+
+const reply = z.object({ status: z.literal('ok') });
+const ok = { status: 'ok' } as const;
+const stopping = new Refusal('unavailable', { title: 'The server is stopping', retry_after_s: 5 });
+
+export function healthRoutes(app: FastifyInstance, add: AddRoute<null>, context: Context): void {
+  const { database, photos } = context;
+  const askDatabase = (): Promise<unknown> =>
+    database.db.selectFrom('store').select('schema_version').execute();
+  let isStopping = false;
+  app.addHook('preClose', (done) => {
+    isStopping = true;
+    done();
+  });
+
+  add('GET /healthz', {
+    summary: 'Whether the server can reach its database',
+    reply,
+    handle: () => askDatabase().then(() => ok),
+  });
+
+  add('GET /readyz', {
+    summary: 'Whether it can reach its database and its photos, and is not stopping',
+    reply,
+    async handle() {
+      await Promise.all([askDatabase(), photos.get(PROBE_PATH)]);
+      return isStopping ? stopping : ok;
+    },
+  });
+}

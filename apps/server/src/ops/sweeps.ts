@@ -1,0 +1,120 @@
+import { setImmediate } from 'node:timers/promises';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@field-repair/core';
+import type { Context } from '../context.ts';
+import type { Api } from '../http/api.ts';
+
+// Each sweep is safe to repeat, to cut short, and to run in several processes at once. It yields
+// between small pieces of work, which is where requests get their turn and a shutdown stops it.
+type Sweep = (context: Context, now: number) => AsyncIterable<unknown>;
+
+const KEPT_MS = 7 * DAY_MS;
+const PINGS_AT_ONCE = 2000;
+const UPLOADS_AT_ONCE = 100;
+
+/** The row goes before its file, so that no row is ever without one. */
+const unclaimedUploads: Sweep = async function* ({ database: { db }, photos }, now) {
+  const isOld = ['created_at', '<', toIso(now - KEPT_MS)] as const;
+  const oldest = db
+    .selectFrom('staged_photo')
+    .select('storage_path')
+    .where(...isOld)
+    .limit(UPLOADS_AT_ONCE);
+  for (;;) {
+    const swept = await db
+      .deleteFrom('staged_photo')
+      .where('storage_path', 'in', oldest)
+      .where(...isOld)
+      .returning('storage_path')
+      .execute();
+    if (swept.length === 0) return;
+    for (const { storage_path } of swept) await photos.remove(storage_path);
+    yield;
+  }
+};
+
+/** A crash between an upload's file and its row leaves a file that no row names. */
+const strayFiles: Sweep = async function* ({ database: { db }, photos }, now) {
+  for await (const { path, writtenAt } of photos.list('uploads')) {
+    if (!(writtenAt < now - KEPT_MS)) continue;
+    const row = db.selectFrom('staged_photo').select('id').where('storage_path', '=', path);
+    if (!(await row.executeTakeFirst())) await photos.remove(path);
+    yield;
+  }
+};
+
+/** Kept a while past their end, so that a sign-out that was made offline still counts. */
+const expiredSignIns: Sweep = async function* ({ database: { db } }, now) {
+  const before = toIso(now - KEPT_MS);
+  yield await db.deleteFrom('sign_in').where('expires_at', '<', before).execute();
+  yield await db.deleteFrom('lockout').where('last_failure_at', '<', before).execute();
+};
+
+const pingsPastRetention: Sweep = async function* ({ database: { db } }, now) {
+  const technicians = await db
+    .selectFrom('technician')
+    .innerJoin('company', 'company.id', 'company_id')
+    .select(['technician.id', 'ping_retention_days as days'])
+    .where('ping_retention_days', 'is not', null)
+    .$narrowType<{ days: number }>()
+    .execute();
+  for (const { id, days } of technicians) {
+    const before = toIso(now - days * DAY_MS);
+    const own = ['technician_id', '=', id] as const;
+    for (let upTo = ''; upTo !== before; ) {
+      const next = await db
+        .selectFrom('location_ping')
+        .select('recorded_at')
+        .where(...own)
+        .where('recorded_at', '<', before)
+        .orderBy('recorded_at')
+        .limit(1)
+        .offset(PINGS_AT_ONCE)
+        .executeTakeFirst();
+      upTo = next?.recorded_at ?? before;
+      yield await db
+        .deleteFrom('location_ping')
+        .where(...own)
+        .where('recorded_at', '<', upTo)
+        .execute();
+    }
+    await db
+      .deleteFrom('technician_position')
+      .where(...own)
+      .where('recorded_at', '<', before)
+      .execute();
+  }
+};
+
+const sweeps = { unclaimedUploads, strayFiles, expiredSignIns, pingsPastRetention };
+
+/** One that fails is logged and holds up no other. */
+export async function sweep(context: Context, signal?: AbortSignal): Promise<void> {
+  for (const [name, pieces] of Object.entries(sweeps)) {
+    if (signal?.aborted) return;
+    try {
+      for await (const piece of pieces(context, context.clock.now())) {
+        await setImmediate(piece);
+        if (signal?.aborted) return;
+      }
+    } catch (err) {
+      context.log.warn({ err, sweep: name }, 'a sweep failed');
+    }
+  }
+}
+
+/** A minute after the start, and an hour after each sweep ends. */
+export function sweepHourly({ app }: Pick<Api, 'app'>, context: Context): void {
+  const closing = new AbortController();
+  let running = Promise.resolve();
+  let cancel = context.clock.after(MINUTE_MS, run);
+  function run(): void {
+    running = sweep(context, closing.signal).then(() => {
+      cancel = context.clock.after(HOUR_MS, run);
+    });
+  }
+  app.addHook('preClose', async () => {
+    closing.abort();
+    await running;
+    cancel();
+  });
+}
