@@ -18,7 +18,7 @@ export interface StoredOrder {
   marks: OrderMarks;
 }
 
-const orderColumns = columnsOf(orderSchema);
+export const orderColumns = columnsOf(orderSchema);
 const eventColumns = columnsOf(orderEventSchema);
 
 // Written exactly as in the partial indexes, which a bound parameter would not match.

@@ -5,7 +5,7 @@ import type { CompanyScope, Context, TechnicianScope } from '../context.ts';
 import type { Db, Tx } from '../db/database.ts';
 import { once } from '../once.ts';
 import { UNTOUCHED } from '../orders/create.ts';
-import { firstAssignedAt, lockOrder, ordersOf, type StoredOrder } from '../orders/queries.ts';
+import { firstAssignedAt, lockOrder, orderColumns, type StoredOrder } from '../orders/queries.ts';
 import { saveDispatchChange } from '../orders/save.ts';
 import { clampTime, illegalFor } from '../orders/steps.ts';
 import { notFound, Refusal } from '../refusal.ts';
@@ -86,7 +86,10 @@ export async function listUnapplied(
     )
     .orderBy('position')
     .execute();
-  const orders = await ordersOf(db, { company_id })
+  // The bills are the company's. Saying so again would lead SQLite through all of its orders.
+  const orders = await db
+    .selectFrom('work_order')
+    .select(orderColumns)
     .where(
       'id',
       'in',
