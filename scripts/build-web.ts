@@ -35,7 +35,7 @@ async function writeServiceWorker(outDir: string): Promise<void> {
     swDest: join(outDir, 'sw.js'),
     importScripts: ['/notification-taps.js'],
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(?:api|desk|healthz|metrics)(?:[/?]|$)/],
+    navigateFallbackDenylist: [/^\/(?:api|desk|healthz|readyz|metrics)(?:[/?]|$)/],
     dontCacheBustURLsMatching: /^_expo\/static\//,
     // MapLibre asks for its worker with its version as a query.
     ignoreURLParametersMatching: [/^v$/],

@@ -2,10 +2,10 @@ import { existsSync } from 'node:fs';
 import { os } from './device/device.ts';
 import { tapNotification } from './device/notifications.ts';
 import { pathOf } from './device/storage.ts';
-import { useHandset } from './harness/handset.ts';
+import { freshScene } from './harness/scene.ts';
 
 const MINUTE = 60_000;
-const given = useHandset();
+const given = freshScene();
 
 const load = (name: string) => given.handset.module(`platform/${name}.ts`);
 

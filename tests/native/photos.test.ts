@@ -1,11 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { picturesBy, UPRIGHT } from '../support/pictures.ts';
-import { useHandset } from './harness/handset.ts';
+import { freshScene } from './harness/scene.ts';
 import { outside } from './harness/outside.ts';
 
 const pictures = picturesBy(outside.sharp);
-const given = useHandset();
+const given = freshScene();
 
 beforeEach(() => given.handset.launchWithNoScreen());
 

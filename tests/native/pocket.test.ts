@@ -1,11 +1,11 @@
 import { os } from './device/device.ts';
 import { deliverFixes } from './device/location.ts';
 import { firm } from './harness/firm.ts';
-import { useHandset } from './harness/handset.ts';
+import { freshScene } from './harness/scene.ts';
 import { eventually } from './harness/outside.ts';
 
 const MINUTE = 60_000;
-const given = useHandset();
+const given = freshScene();
 
 const pings = () => firm.pings(given.technician);
 

@@ -1,4 +1,4 @@
-import { outside, setGlobals } from '../harness/outside.ts';
+import { fetchFromHere, outside, setGlobals } from '../harness/outside.ts';
 import { firm } from '../harness/firm.ts';
 import type { Device } from './device.ts';
 import type { Untyped } from '../harness/untyped.ts';
@@ -31,7 +31,7 @@ export function connect(device: Device): Traffic {
 
   async function fetch(url: string, init: RequestInit = {}) {
     // The test itself, acting as dispatch.
-    if (url.startsWith(firm.url)) return outside.fetch(url, init);
+    if (url.startsWith(firm.url)) return fetchFromHere(url, init);
     if (!device.online) throw new TypeError('Network request failed');
     traffic.inFlight += 1;
     try {

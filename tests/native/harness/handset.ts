@@ -8,7 +8,6 @@ import { installModules, trimIntlToHermes } from '../device/modules.ts';
 import { APP_SERVER, connect, type Traffic } from '../device/network.ts';
 import { presentDueNotifications } from '../device/notifications.ts';
 import { startTimers } from '../device/timers.ts';
-import { firm } from './firm.ts';
 import { pause, setGlobals } from './outside.ts';
 
 const APP = join(ROOT, 'apps/mobile');
@@ -40,8 +39,10 @@ export class Handset {
     this.running = true;
     startTimers(this.device, Date.now() + this.aheadMs);
     trimIntlToHermes();
-    this.traffic = connect(this.device);
     installModules(this.device);
+    // Loading it installs its own fetch, which has no native side here.
+    require('expo');
+    this.traffic = connect(this.device);
     // It only registers the root component, which `open` mounts.
     jest.doMock('expo-router/entry', () => ({}));
     require(join(APP, 'index.ts'));
@@ -58,6 +59,7 @@ export class Handset {
     this.ui = require('@testing-library/react-native/pure');
     const root = createElement(ExpoRoot, { context: routesIn(join(APP, 'app')), location: '/' });
     this.unmount = this.ui.render(root).unmount;
+    // The app runs freely against a real server, so updates come outside any act().
     setGlobals({ IS_REACT_ACT_ENVIRONMENT: false });
     await this.phone.ready;
   }
@@ -111,27 +113,4 @@ export class Handset {
     if (this.running) jest.setSystemTime(Date.now() + ms);
     presentDueNotifications(this.device);
   }
-}
-
-/** A new phone and technician for each test, which fails if the app logs an error. */
-export function useHandset() {
-  const given = {} as { handset: Handset; device: Device; technician: Hired };
-  let errors: jest.SpyInstance;
-
-  beforeEach(async () => {
-    errors = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-    given.handset = new Handset();
-    given.device = given.handset.device;
-    given.technician = await firm.hire();
-  });
-
-  afterEach(() => {
-    const logged = errors.mock.calls.map((call) => require('node:util').format(...call));
-    given.handset.kill();
-    given.device.discard();
-    errors.mockRestore();
-    expect(logged).toEqual([]);
-  });
-
-  return given;
 }

@@ -26,3 +26,9 @@ export function setGlobals(values: Record<string, unknown>) {
     Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
   }
 }
+
+/** Node's fetch, with JSON parsed inside the sandbox, where assertions compare prototypes. */
+export async function fetchFromHere(url: string, init?: RequestInit) {
+  const reply = await outside.fetch(url, init);
+  return Object.assign(reply, { json: async () => JSON.parse(await reply.text()) });
+}
