@@ -2,21 +2,25 @@ import websocket from '@fastify/websocket';
 import { API_PATH, SERVER_TIME_HEADER } from '@field-repair/core';
 import { CONSOLE_PATH } from '@field-repair/core/console';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import * as z from 'zod';
 import { createAccess, type Access } from './auth/access.ts';
 import { authRoutes } from './auth/routes.ts';
 import { companyRoutes } from './company/routes.ts';
 import type { Context } from './context.ts';
 import { dutyRoutes } from './duty/routes.ts';
 import type { Api } from './http/api.ts';
-import { applyConventions, compressReplies, JSON_BODY_BYTES } from './http/conventions.ts';
+import { applyConventions, compressReplies } from './http/conventions.ts';
 import { serveOpenApi } from './http/openapi.ts';
+import { APP_HOSTS, deskHosts } from './http/page-headers.ts';
 import { servePages } from './http/pages.ts';
 import { sendError } from './http/problems.ts';
 import { routesFor } from './http/routes.ts';
+import { perMinute } from './limits/rate.ts';
+import { serverLimits } from './limits/server-limits.ts';
 import { createLive, type Live } from './live/live.ts';
-import { liveRoutes, SOCKET_MESSAGE_BYTES } from './live/routes.ts';
+import { liveRoutes } from './live/routes.ts';
 import { locationRoutes } from './location/routes.ts';
+import { healthRoutes } from './ops/health.ts';
+import { logRequests, serveMetrics } from './ops/metrics.ts';
 import { consoleOrderRoutes } from './orders/console-routes.ts';
 import { technicianOrderRoutes } from './orders/technician-routes.ts';
 import { consoleSettlementRoutes } from './settlements/console-routes.ts';
@@ -34,6 +38,7 @@ declare module 'fastify' {
 export type Subject = (api: Api, context: Context) => void;
 
 const subjects: Subject[] = [
+  healthRoutes,
   authRoutes,
   companyRoutes,
   technicianRoutes,
@@ -47,33 +52,50 @@ const subjects: Subject[] = [
   liveRoutes,
 ];
 
-function apiOn(app: FastifyInstance, access: Access): Api {
+function apiOn(app: FastifyInstance, access: Access, { clock }: Context): Api {
+  const strangers = perMinute(clock, serverLimits.addressRequestsPerMinute);
+  const technicians = perMinute(clock, serverLimits.technicianRequestsPerMinute);
+  const keys = perMinute(clock, serverLimits.keyRequestsPerMinute);
   return {
     app,
-    anyone: routesFor(app, { prefix: API_PATH, tag: 'Sign-in and sockets' }),
+    operations: routesFor(app, { prefix: '', tag: 'Operations', strangers }),
+    anyone: routesFor(app, { prefix: API_PATH, tag: 'Sign-in and sockets', strangers }),
     technician: routesFor(app, {
       prefix: API_PATH,
       tag: 'Technician',
-      guard: { scheme: 'accessToken', admit: access.technician },
+      strangers,
+      guard: {
+        scheme: 'accessToken',
+        admit: access.technician,
+        limit: (caller) => technicians(caller.technician_id),
+      },
     }),
     console: routesFor(app, {
       prefix: CONSOLE_PATH,
       tag: 'Console',
-      guard: { scheme: 'consoleKey', admit: access.console },
+      strangers,
+      guard: {
+        scheme: 'consoleKey',
+        admit: access.console,
+        limit: (caller) => keys(caller.key_id),
+      },
     }),
   };
 }
 
 /** The whole server, not yet listening. Closing it leaves the database open. */
 export async function buildApp(context: Context, extra: Subject[] = []): Promise<FastifyInstance> {
-  const { clock, database, settings } = context;
+  const { clock, settings } = context;
   const log: FastifyBaseLogger = context.log;
   const app = Fastify({
     loggerInstance: log,
     // A URL can hold a search for a customer.
     logController: new LogController({ disableRequestLogging: true }),
     childLoggerFactory: () => log,
-    bodyLimit: JSON_BODY_BYTES,
+    bodyLimit: serverLimits.jsonBytes,
+    requestTimeout: serverLimits.requestMs,
+    connectionTimeout: serverLimits.silentConnectionMs,
+    trustProxy: settings.TRUST_PROXY,
     // Fastify's own 503 is not a problem document; what arrives while closing is simply served.
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) =>
@@ -88,21 +110,15 @@ export async function buildApp(context: Context, extra: Subject[] = []): Promise
   });
 
   await applyConventions(app, clock);
-  await app.register(websocket, { options: { maxPayload: SOCKET_MESSAGE_BYTES } });
+  logRequests(app, context);
+  await serveMetrics(app, context);
+  await app.register(websocket, { options: { maxPayload: serverLimits.socketMessageBytes } });
   await compressReplies(app);
-  await servePages(app, '/', settings.WEB_DIR);
-  await servePages(app, '/desk', settings.DESK_DIR);
+  await servePages(app, '/', settings.WEB_DIR, APP_HOSTS);
+  await servePages(app, '/desk', settings.DESK_DIR, deskHosts(settings));
   await serveOpenApi(app);
 
-  routesFor(app, { prefix: '', tag: 'Operations' })('GET /healthz', {
-    summary: 'Whether the server can reach its database',
-    reply: z.object({ status: z.literal('ok') }),
-    async handle() {
-      await database.db.selectFrom('store').select('schema_version').execute();
-      return { status: 'ok' as const };
-    },
-  });
-  const api = apiOn(app, access);
+  const api = apiOn(app, access, context);
   for (const addRoutes of [...subjects, ...extra]) addRoutes(api, context);
   return app;
 }

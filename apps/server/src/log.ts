@@ -1,11 +1,23 @@
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
-/** A database error's other fields quote the row, which may hold an address or a phone number. */
+const UNWRITTEN_BYTES = 1024 * 1024;
+
+/**
+ * A database error's other fields quote the row, which may hold an address or a phone number. Its
+ * message may quote a value too, so only quoted names of tables and columns stay.
+ */
 function withoutValues({ name, code, stack }: NodeJS.ErrnoException): object {
-  return { name, code, stack };
+  const hide = (quoted: string): string => (/^"[a-z_]+"$/.test(quoted) ? quoted : '"…"');
+  return { name, code, stack: stack?.replace(/"[^"]*"/g, hide) };
+}
+
+/** On a full disk lines are dropped. Unheard, that error would end the process. */
+function standardError(): DestinationStream {
+  return destination({ dest: 2, sync: true, maxLength: UNWRITTEN_BYTES }).on('error', () => {});
 }
 
 /** Logs go to stderr, so that a command's output stays its own. */
-export function createLog(level: string, to: DestinationStream = destination(2)): Logger {
-  return pino({ level, serializers: { err: withoutValues } }, to);
+export function createLog(level: string, to: DestinationStream = standardError()): Logger {
+  const formatters = { level: (label: string) => ({ level: label }) };
+  return pino({ level, formatters, serializers: { err: withoutValues } }, to);
 }

@@ -16,6 +16,10 @@ const folder = (byDefault: string): z.ZodType<string> =>
     .overwrite((path) => resolve(path))
     .prefault(byDefault);
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+const proxyAddress = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const isProxy = (name: string): boolean =>
+  ['loopback', 'uniquelocal'].includes(name) ||
+  (proxyAddress.safeParse(name).success && !name.endsWith('/0'));
 const PORT_ERROR = 'must be a whole number from 0 to 65535';
 
 /** Every setting, by its environment name. Each is also a flag: DATA_DIR is --data-dir. */
@@ -34,6 +38,32 @@ export const settingsSchema = z.object({
     .regex(/^postgres(?:ql)?:\/\//, 'must start with postgres://')
     .optional()
     .describe('PostgreSQL, in place of the embedded database'),
+  S3_ENDPOINT: webAddress.optional().describe('an S3-compatible service, to keep the photos'),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[a-z0-9][a-z0-9.-]+[a-z0-9]$/, 'must be the bare name of a bucket')
+    .optional()
+    .describe('a private bucket that exists'),
+  S3_ACCESS_KEY_ID: z.string().optional().describe('a key that may list, read, write and delete'),
+  S3_SECRET_ACCESS_KEY: z.string().optional().describe("that key's secret"),
+  S3_REGION: z.string().default('us-east-1').describe("the bucket's region (us-east-1)"),
+  S3_ADDRESSING: z
+    .enum(['path', 'host'], 'must be path or host')
+    .default('path')
+    .describe('where the bucket goes in a URL: path or host (path)'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(',').every((name) => isProxy(name.trim())),
+      "must list the proxy's addresses, such as loopback, 10.0.0.5 or 10.0.0.0/8",
+    )
+    .optional()
+    .describe('the proxies whose X-Forwarded-* headers count, separated by commas'),
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^\S{16,}$/, 'must be at least 16 characters, with no space')
+    .optional()
+    .describe('turns on /metrics, for callers with this bearer token'),
   PHONE_REGION: z
     .custom<CountryCode>(
       (region) => typeof region === 'string' && isSupportedCountry(region),
@@ -47,20 +77,35 @@ export const settingsSchema = z.object({
   WEB_DIR: folder(join(packageRoot(), 'dist/web')).describe('the built app, served at /'),
   DESK_DIR: folder(join(packageRoot(), 'dist/desk')).describe('the built desk, served at /desk'),
   LOG_LEVEL: z
-    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
     .default('warn')
     .describe('debug, info, warn, error or silent (warn)'),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
+export const S3_NEEDS = [
+  'S3_ENDPOINT',
+  'S3_BUCKET',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+] as const;
+
 /** An empty value counts as unset. Throws an error that names every bad setting. */
 export function readSettings(given: Record<string, string | undefined>): Settings {
-  const set = Object.entries(given).filter(([, value]) => value?.trim());
-  const { data, error } = settingsSchema.safeParse(Object.fromEntries(set));
-  if (data) return data;
-  throw new Error(
-    error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('\n'),
-  );
+  const trimmed = Object.entries(given).map(([name, value]) => [name, value?.trim()] as const);
+  const set = Object.fromEntries(trimmed.filter(([, value]) => value));
+  const { data, error } = settingsSchema.safeParse(set);
+  const faults = error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`) ?? [];
+  // Half of them would quietly leave the photos on this machine's disk.
+  const oneSet = S3_NEEDS.find((name) => name in set);
+  for (const name of S3_NEEDS) {
+    if (oneSet && !(name in set)) faults.push(`${name}: must be set, since ${oneSet} is`);
+  }
+  if (data && faults.length === 0) return data;
+  throw new Error(faults.join('\n'));
 }
 
 export function servicesOf(settings: Settings): Services {

@@ -6,6 +6,7 @@ import { openDatabase } from './db/open.ts';
 import { createLog } from './log.ts';
 import type { Settings } from './settings.ts';
 import { folderPhotoStore } from './storage/folder.ts';
+import { s3PhotoStore } from './storage/s3.ts';
 
 export const systemClock: Clock = {
   now: () => Date.now(),
@@ -28,7 +29,9 @@ export async function openContext(settings: Settings): Promise<Context> {
     ids: randomIds,
     passwords: argon2Hasher,
     log: createLog(settings.LOG_LEVEL),
-    photos: folderPhotoStore(join(settings.DATA_DIR, 'photos')),
+    photos: settings.S3_BUCKET
+      ? s3PhotoStore(settings)
+      : folderPhotoStore(join(settings.DATA_DIR, 'photos')),
     database: await openDatabase(settings, randomIds),
   };
 }

@@ -5,7 +5,13 @@ import type { Command } from 'commander';
 import { listCompanies } from '../company/company.ts';
 import { SQLITE_FILE } from '../db/open.ts';
 import { systemClock } from '../system.ts';
-import { settingsOf, STORE_SETTINGS, withSettingFlags, withStore } from './setting-flags.ts';
+import {
+  S3_SETTINGS,
+  settingsOf,
+  STORE_SETTINGS,
+  withSettingFlags,
+  withStore,
+} from './setting-flags.ts';
 
 const NO_DATA = 'There is no company here. Use the DATA_DIR or DATABASE_URL that `serve` uses.';
 
@@ -30,10 +36,11 @@ function percent(doing: string): (share: number) => void {
 }
 
 export function addBackupCommands(program: Command): void {
+  const flags = [...STORE_SETTINGS, ...S3_SETTINGS];
   const backup = program
     .command('backup <file>')
     .description('write the database and the photos to one file, also while serving');
-  withSettingFlags(backup, STORE_SETTINGS).action(async (file: string) => {
+  withSettingFlags(backup, flags).action(async (file: string) => {
     const { DATABASE_URL, DATA_DIR } = settingsOf(backup);
     if (!DATABASE_URL && !existsSync(join(DATA_DIR, SQLITE_FILE))) throw new Error(NO_DATA);
     if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
@@ -55,16 +62,14 @@ export function addBackupCommands(program: Command): void {
     .command('restore <file>')
     .description('fill an empty store, of either kind, from a backup')
     .option('--check', 'only check that the file is whole');
-  withSettingFlags(restoring, STORE_SETTINGS).action(
-    async (file: string, { check }: { check?: true }) => {
-      if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
-      const { checkBackup, restore } = await import('../backup/restore.ts');
-      const { created_at } = await checkBackup(file, percent('Checking'));
-      if (check) return console.log(`${file} is whole, and was made at ${created_at}.`);
-      await withStore(restoring, async (context) => {
-        const tally = await restore(context, file, percent('Restoring'));
-        console.log(`Restored ${amounts(tally)}, as they were at ${created_at}.`);
-      });
-    },
-  );
+  withSettingFlags(restoring, flags).action(async (file: string, { check }: { check?: true }) => {
+    if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
+    const { checkBackup, restore } = await import('../backup/restore.ts');
+    const { created_at } = await checkBackup(file, percent('Checking'));
+    if (check) return console.log(`${file} is whole, and was made at ${created_at}.`);
+    await withStore(restoring, async (context) => {
+      const tally = await restore(context, file, percent('Restoring'));
+      console.log(`Restored ${amounts(tally)}, as they were at ${created_at}.`);
+    });
+  });
 }

@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { addBackupCommands } from './backup.ts';
 import { addCompanyCommand } from './company.ts';
 import { addDemoCommand } from './demo.ts';
 import { addKeyCommands } from './key.ts';
@@ -13,6 +14,7 @@ addDemoCommand(program);
 addServeCommand(program);
 addCompanyCommand(program);
 addKeyCommands(program);
+addBackupCommands(program);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);

@@ -1,5 +1,7 @@
 import type { Command } from 'commander';
 import { listCompanies } from '../company/company.ts';
+import { checkPhotoStore } from '../ops/start-checks.ts';
+import { sweepHourly } from '../ops/sweeps.ts';
 import { openContext } from '../system.ts';
 import { addressLines, listen } from './listen.ts';
 import { ALL_SETTINGS, settingsOf, withSettingFlags } from './setting-flags.ts';
@@ -7,14 +9,19 @@ import { ALL_SETTINGS, settingsOf, withSettingFlags } from './setting-flags.ts';
 const FIRST_STEP = `
 There is no company yet. With the same DATA_DIR or DATABASE_URL, run
   field-repair company add --name "Your firm" --timezone Asia/Shanghai
-and open the desk with the console key that it prints.`;
+and open the desk with the console key that it prints.
+To bring back a backup instead, stop this server and run: field-repair restore FILE`;
 
 export function addServeCommand(program: Command): void {
   const serve = program.command('serve').description('serve real data, migrating it first');
   withSettingFlags(serve, ALL_SETTINGS).action(async () => {
     const context = await openContext(settingsOf(serve));
+    await checkPhotoStore(context).catch(async (error: unknown) => {
+      await context.database.close();
+      throw error;
+    });
     const isEmpty = (await listCompanies(context.database.db)).length === 0;
-    console.log(addressLines(await listen(context)));
+    console.log(addressLines(await listen(context, [sweepHourly])));
     if (isEmpty) console.log(FIRST_STEP);
   });
 }

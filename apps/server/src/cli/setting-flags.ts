@@ -7,6 +7,7 @@ type Name = keyof Settings;
 
 export const ALL_SETTINGS = Object.keys(settingsSchema.shape) as Name[];
 export const STORE_SETTINGS: Name[] = ['DATA_DIR', 'DATABASE_URL'];
+export const S3_SETTINGS = ALL_SETTINGS.filter((name) => name.startsWith('S3_'));
 
 const flagOf = (name: string): string => `--${name.toLowerCase().replaceAll('_', '-')}`;
 

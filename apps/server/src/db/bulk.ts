@@ -21,7 +21,7 @@ async function* byCursor(db: Db, table: keyof Tables): AsyncIterable<Row[]> {
 
 async function* byRowId(db: Db, table: keyof Tables): AsyncIterable<Row[]> {
   const from = sql.table(table);
-  for (let after = -1; ; ) {
+  for (let after = -1; ;) {
     const { rows } = await sql<{ last: number | null }>`select max(place) as last from (
       select rowid as place from ${from} where rowid > ${after} order by 1 limit ${PAGE_ROWS}
     )`.execute(db);

@@ -4,16 +4,19 @@ import { SERVER_TIME_HEADER } from '@field-repair/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type * as z from 'zod';
 import type { Clock } from '../context.ts';
-import { sendError, validate } from './problems.ts';
+import { isDeeperThan } from '../limits/nesting.ts';
+import { serverLimits } from '../limits/server-limits.ts';
+import { invalid, RefusalError, sendError, validate } from './problems.ts';
 
-/** Room for a full batch of pings, or a 50-line bill with the longest signature. */
-export const JSON_BODY_BYTES = 256 * 1024;
+const tooDeep = invalid([
+  { path: 'body', cause: `must not nest more than ${serverLimits.jsonDepth} levels deep` },
+]);
 
 /** Less than this fits one packet anyway. */
 const COMPRESS_FROM_BYTES = 1024;
 
 export function isApi({ url }: FastifyRequest): boolean {
-  return /^\/(?:api|healthz)(?:[/?]|$)/.test(url);
+  return /^\/(?:api|healthz|readyz|metrics)(?:[/?]|$)/.test(url);
 }
 
 /** Any origin may call: the API takes a bearer token and no cookie, so a page gains nothing. */
@@ -49,8 +52,12 @@ export async function applyConventions(app: FastifyInstance, clock: Clock): Prom
   app.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
-    (request, text, done) =>
-      text === '' ? done(null, undefined) : void parseJson(request, text, done),
+    (request, text, done) => {
+      if (text === '') return done(null, undefined);
+      void parseJson(request, text, (error, body: unknown) =>
+        done(isDeeperThan(serverLimits.jsonDepth, body) ? new RefusalError(tooDeep) : error, body),
+      );
+    },
   );
 
   app.addHook('onSend', (request, reply, payload, done) => {

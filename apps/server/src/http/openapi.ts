@@ -15,6 +15,7 @@ import {
   createJsonSchemaTransformObject,
 } from 'fastify-type-provider-zod';
 import * as z from 'zod';
+import { securePages } from './page-headers.ts';
 
 export const REFERENCE_PATH = `${API_PATH}/docs`;
 
@@ -48,9 +49,12 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
     transform: createJsonSchemaTransform({ schemaRegistry }),
     transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
   });
-  await app.register(swaggerUi, {
-    routePrefix: REFERENCE_PATH,
-    theme: { title: 'Field Repair Dispatch API' },
+  await app.register(async (reference) => {
+    await securePages(reference, []);
+    await reference.register(swaggerUi, {
+      routePrefix: REFERENCE_PATH,
+      theme: { title: 'Field Repair Dispatch API' },
+    });
   });
   app.get(`${API_PATH}/openapi.json`, { schema: { hide: true } }, () => app.swagger());
 }

@@ -4,6 +4,7 @@ import serveFiles from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { notFound, Refusal } from '../refusal.ts';
 import { isApi } from './conventions.ts';
+import { securePages, type Hosts } from './page-headers.ts';
 import { sendRefusal } from './problems.ts';
 
 /** Metro and Workbox put a hexadecimal hash in a name; Vite ends one in assets/ with 8 characters. */
@@ -20,10 +21,12 @@ export async function servePages(
   app: FastifyInstance,
   prefix: string,
   root: string,
+  hosts: Hosts,
 ): Promise<void> {
   const notBuilt = new Refusal('not_found', { detail: 'This page is not built: npm run build' });
   await app.register(
     async (pages) => {
+      await securePages(pages, hosts);
       await pages.register(serveFiles, {
         root,
         preCompressed: true,

@@ -11,7 +11,7 @@ export function sendRefusal(reply: FastifyReply, { problem }: Refusal): FastifyR
   return reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem));
 }
 
-function invalid(errors: { path: string; cause: string }[]): Refusal {
+export function invalid(errors: { path: string; cause: string }[]): Refusal {
   const detail = errors.map(({ path, cause }) => `${path}: ${cause}`).join('; ');
   return new Refusal('invalid', { detail, errors });
 }

@@ -1,6 +1,7 @@
 import { idSchema, problemSchema } from '@field-repair/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import * as z from 'zod';
+import { callerAt, type RateLimit } from '../limits/rate.ts';
 import { Refusal } from '../refusal.ts';
 import { sendRefusal } from './problems.ts';
 
@@ -48,7 +49,13 @@ export type AddRoute<Caller> = <Params, Query, Body, Reply = void>(
 export interface Audience<Caller> {
   prefix: string;
   tag: string;
-  guard?: { scheme: string; admit: (bearer: string) => Promise<Caller | Refusal> };
+  guard?: {
+    scheme: string;
+    admit: (bearer: string) => Promise<Caller | Refusal>;
+    limit: (caller: Caller) => Refusal | undefined;
+  };
+  /** Counts, by address, the calls that no guard lets in. */
+  strangers: RateLimit;
 }
 
 declare module 'fastify' {
@@ -70,7 +77,7 @@ const problemReply = {
   content: { 'application/problem+json': { schema: problemSchema } },
 };
 
-function bearerOf({ headers }: FastifyRequest): string {
+export function bearerOf({ headers }: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 }
 
@@ -82,18 +89,20 @@ function send(reply: FastifyReply, status: number, result: unknown): FastifyRepl
 
 export function routesFor<Caller>(
   app: FastifyInstance,
-  { prefix, tag, guard }: Audience<Caller>,
+  { prefix, tag, guard, strangers }: Audience<Caller>,
 ): AddRoute<Caller> {
   const onRequest = (
     request: FastifyRequest,
     reply: FastifyReply,
     done: (e?: Error) => void,
   ): void => {
-    if (!guard) return done();
+    const refuseOrGoOn = (refusal: Refusal | undefined): void =>
+      refusal ? void sendRefusal(reply, refusal) : done();
+    if (!guard) return refuseOrGoOn(strangers(callerAt(request.ip)));
     guard.admit(bearerOf(request)).then((caller) => {
-      if (caller instanceof Refusal) return void sendRefusal(reply, caller);
+      if (caller instanceof Refusal) return refuseOrGoOn(strangers(callerAt(request.ip)) ?? caller);
       request.caller = caller;
-      done();
+      refuseOrGoOn(guard.limit(caller));
     }, done);
   };
 

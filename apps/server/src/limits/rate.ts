@@ -3,11 +3,11 @@ import type { Clock } from '../context.ts';
 import { Refusal } from '../refusal.ts';
 
 /** Counts one call by `who`, and refuses it when they have had their share of this minute. */
-export type RateLimit = (who: string) => Refusal | undefined;
+export type RateLimit<Who = string> = (who: Who) => Refusal | undefined;
 
 /** One map look-up a call, and all is forgotten each minute. It runs for every ping. */
-export function perMinute(clock: Clock, limit: number): RateLimit {
-  const counts = new Map<string, number>();
+export function perMinute<Who = string>(clock: Clock, limit: number): RateLimit<Who> {
+  const counts = new Map<Who, number>();
   let startedAt = -Infinity;
   return (who) => {
     const now = clock.now();

@@ -1,17 +1,12 @@
-import {
-  CLOSE_UNAUTHORIZED,
-  liveRequestSchema,
-  SECOND_MS,
-  type LiveRequest,
-} from '@field-repair/core';
+import { CLOSE_UNAUTHORIZED, liveRequestSchema, type LiveRequest } from '@field-repair/core';
 import type { Access } from '../auth/access.ts';
 import type { Context } from '../context.ts';
+import { perMinute } from '../limits/rate.ts';
+import { serverLimits } from '../limits/server-limits.ts';
 import { Refusal } from '../refusal.ts';
 import { createBroadcast } from './broadcast.ts';
 import { CLOSE_RECONNECT, Seats, type Peer, type Seat } from './seats.ts';
 import { createWatch } from './watch.ts';
-
-export const AUTHENTICATE_WITHIN_MS = 10 * SECOND_MS;
 
 const CLOSE_GOING_AWAY = 1001;
 /** Not `CLOSE_UNAUTHORIZED`, which would send a slow phone off to refresh a good token. */
@@ -44,6 +39,7 @@ export function createLive(context: Context, access: Access): Live {
   const broadcast = createBroadcast(context, seats);
   const watch = createWatch(context, seats);
   const closers = new Set<Peer['close']>();
+  const limitMessages = perMinute<Peer>(clock, serverLimits.socketMessagesPerMinute);
 
   const unsubscribe = database.changes.subscribe((change) => {
     if (change.kind === 'gap') {
@@ -57,7 +53,9 @@ export function createLive(context: Context, access: Access): Live {
   function connect(audience: 'technician' | 'console', peer: Peer): Connection {
     let seat: Seat | undefined;
     let hasAsked = false;
-    const cancelDeadline = clock.after(AUTHENTICATE_WITHIN_MS, () => close(CLOSE_BROKE_PROTOCOL));
+    const cancelDeadline = clock.after(serverLimits.socketSignInMs, () =>
+      close(CLOSE_BROKE_PROTOCOL),
+    );
     closers.add(close);
 
     function onClose(): void {
@@ -80,12 +78,14 @@ export function createLive(context: Context, access: Access): Live {
       cancelDeadline();
       seat = { caller, send: peer.send, close };
       seats.add(seat);
+      seats.oldestOverLimit(seat)?.close(CLOSE_BROKE_PROTOCOL);
       watch.start();
       peer.send('{"type":"ready"}');
     }
 
     async function onMessage(text: string): Promise<void> {
       if (!closers.has(close)) return;
+      if (limitMessages(peer)) return close(CLOSE_BROKE_PROTOCOL);
       const request = readRequest(text);
       if (request?.type === 'heartbeat' && hasAsked) return seat?.send('{"type":"heartbeat"}');
       if (request?.type !== 'auth' || hasAsked) return close(CLOSE_BROKE_PROTOCOL);

@@ -2,10 +2,8 @@ import { liveMessageSchema, MINUTE_MS } from '@field-repair/core';
 import { consoleMessageSchema } from '@field-repair/core/console';
 import type * as z from 'zod';
 import type { Api } from '../http/api.ts';
+import { serverLimits } from '../limits/server-limits.ts';
 import { Refusal } from '../refusal.ts';
-
-/** A client sends only its token and heartbeats. */
-export const SOCKET_MESSAGE_BYTES = 4096;
 
 const notASocket = new Refusal('invalid', {
   errors: [{ path: 'upgrade', cause: 'must be "websocket"' }],
@@ -25,11 +23,19 @@ export function liveRoutes(api: Api): void {
         wsHandler(socket, request) {
           // Finds a phone that vanished without closing.
           request.raw.socket.setKeepAlive(true, 2 * MINUTE_MS);
+          // Such a client would not read a goodbye either. It fetches when it connects again.
+          const dropIfNotReading = (): void => {
+            if (socket.bufferedAmount > serverLimits.socketUnreadBytes) socket.terminate();
+          };
           const { onMessage, onClose } = api.app.live.connect(audience, {
-            send: (text) => socket.send(text),
+            send(text) {
+              socket.send(text);
+              dropIfNotReading();
+            },
             close: (code) => socket.close(code),
           });
           socket.on('message', (data: Buffer) => void onMessage(data.toString()));
+          socket.on('ping', dropIfNotReading);
           socket.on('close', onClose);
         },
       },

@@ -1,4 +1,5 @@
 import type { ConsoleCaller, TechnicianCaller } from '../auth/access.ts';
+import { serverLimits } from '../limits/server-limits.ts';
 
 /** The transport's side of a socket. */
 export interface Peer {
@@ -24,7 +25,7 @@ export class Seats {
   static #roomsOf({ caller }: Seat): string[] {
     return 'technician_id' in caller
       ? [`technician ${caller.technician_id}`, `phones ${caller.company_id}`]
-      : [`desks ${caller.company_id}`];
+      : [`desks ${caller.company_id}`, `key ${caller.key_id}`];
   }
 
   add(seat: Seat): void {
@@ -42,8 +43,18 @@ export class Seats {
     }
   }
 
-  /** One technician's sockets, or all of a company's phones or desks. */
-  of(kind: 'technician' | 'phones' | 'desks', id: string): ReadonlySet<Seat> {
+  /** The socket that has to go, if this one's technician or key now has too many. */
+  oldestOverLimit({ caller }: Seat): Seat | undefined {
+    const [own, limit] =
+      'technician_id' in caller
+        ? [this.of('technician', caller.technician_id), serverLimits.technicianSockets]
+        : [this.of('key', caller.key_id), serverLimits.keySockets];
+    const [oldest] = own;
+    return own.size > limit ? oldest : undefined;
+  }
+
+  /** The sockets of one technician or one key, or all of a company's phones or desks. */
+  of(kind: 'technician' | 'key' | 'phones' | 'desks', id: string): ReadonlySet<Seat> {
     return this.#rooms.get(`${kind} ${id}`) ?? NOBODY;
   }
 }

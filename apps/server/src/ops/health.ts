@@ -1,7 +1,6 @@
-import type { FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import type { Context } from '../context.ts';
-import type { AddRoute } from '../http/routes.ts';
+import type { Api } from '../http/api.ts';
 import { Refusal } from '../refusal.ts';
 import { PROBE_PATH } from './start-checks.ts';
 
@@ -9,7 +8,7 @@ const reply = z.object({ status: z.literal('ok') });
 const ok = { status: 'ok' } as const;
 const stopping = new Refusal('unavailable', { title: 'The server is stopping', retry_after_s: 5 });
 
-export function healthRoutes(app: FastifyInstance, add: AddRoute<null>, context: Context): void {
+export function healthRoutes({ app, operations: add }: Api, context: Context): void {
   const { database, photos } = context;
   const askDatabase = (): Promise<unknown> =>
     database.db.selectFrom('store').select('schema_version').execute();

@@ -60,7 +60,7 @@ const pingsPastRetention: Sweep = async function* ({ database: { db } }, now) {
   for (const { id, days } of technicians) {
     const before = toIso(now - days * DAY_MS);
     const own = ['technician_id', '=', id] as const;
-    for (let upTo = ''; upTo !== before; ) {
+    for (let upTo = ''; upTo !== before;) {
       const next = await db
         .selectFrom('location_ping')
         .select('recorded_at')

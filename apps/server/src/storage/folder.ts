@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Outage } from '../refusal.ts';
 import type { PhotoStore } from './photo-store.ts';
@@ -8,8 +8,12 @@ function asOutage(error: unknown): never {
   throw new Outage('The photo folder', error);
 }
 
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  return error.code === 'ENOENT' ? null : asOutage(error);
+}
+
 /** A file's name is durable only once its folder is. Windows cannot sync one, and need not. */
-async function syncFolder(path: string): Promise<void> {
+export async function syncFolder(path: string): Promise<void> {
   if (process.platform === 'win32') return;
   const folder = await open(path, 'r');
   await folder.sync().finally(() => folder.close());
@@ -35,16 +39,21 @@ async function writeDurably(file: string, bytes: Buffer): Promise<void> {
 export function folderPhotoStore(root: string): PhotoStore {
   const store: PhotoStore = {
     put: (path, bytes) => writeDurably(join(root, path), bytes).catch(asOutage),
-    get: (path) =>
-      readFile(join(root, path)).catch((error: NodeJS.ErrnoException) =>
-        error.code === 'ENOENT' ? null : asOutage(error),
-      ),
+    get: (path) => readFile(join(root, path)).catch(nullIfMissing),
     async copy(from, to) {
       const bytes = await store.get(from);
       if (bytes) await store.put(to, bytes);
       return bytes !== null;
     },
     remove: (path) => rm(join(root, path), { force: true }).catch(asOutage),
+    async *list(folder) {
+      for (const name of (await readdir(join(root, folder)).catch(nullIfMissing)) ?? []) {
+        const path = `${folder}/${name}`;
+        const found = await stat(join(root, path)).catch(nullIfMissing);
+        if (found?.isDirectory()) yield* store.list(path);
+        else if (found) yield { path, writtenAt: found.mtimeMs };
+      }
+    },
   };
   return store;
 }

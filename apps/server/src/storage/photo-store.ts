@@ -9,4 +9,6 @@ export interface PhotoStore {
   copy(from: string, to: string): Promise<boolean>;
   /** Also succeeds when there is nothing to remove. */
   remove(path: string): Promise<void>;
+  /** All that is under a folder, at any depth and in any order. */
+  list(folder: string): AsyncIterable<{ path: string; writtenAt: number }>;
 }

@@ -2,8 +2,10 @@ import { hash } from 'node:crypto';
 import { SECOND_MS } from '@field-repair/core';
 import { AwsClient } from 'aws4fetch';
 import { Outage } from '../refusal.ts';
-import type { S3Settings } from '../settings.ts';
+import type { S3_NEEDS, Settings } from '../settings.ts';
 import type { PhotoStore } from './photo-store.ts';
+
+type S3Settings = Pick<Settings, (typeof S3_NEEDS)[number] | 'S3_REGION' | 'S3_ADDRESSING'>;
 
 /** Under the phone's own time-out, and real time, since it watches a real connection. */
 const ANSWER_WITHIN_MS = 10 * SECOND_MS;
@@ -14,15 +16,25 @@ function textOf(tag: string, xml: string): string | undefined {
   return new RegExp(`<${tag}>([^<]*)<`).exec(xml)?.[1];
 }
 
-function bucketUrl({ endpoint, bucket, addressing }: S3Settings): string {
-  const url = new URL(endpoint);
+function bucketUrl({
+  S3_ENDPOINT = '',
+  S3_BUCKET: bucket,
+  S3_ADDRESSING: addressing,
+}: S3Settings): string {
+  const url = new URL(S3_ENDPOINT);
   if (addressing === 'host') url.hostname = `${bucket}.${url.hostname}`;
   return url.href.replace(/\/*$/, addressing === 'host' ? '/' : `/${bucket}/`);
 }
 
 export function s3PhotoStore(settings: S3Settings): PhotoStore {
-  const { accessKeyId, secretAccessKey, region, bucket } = settings;
-  const client = new AwsClient({ accessKeyId, secretAccessKey, region, service: 's3', retries: 0 });
+  const bucket = settings.S3_BUCKET;
+  const client = new AwsClient({
+    accessKeyId: settings.S3_ACCESS_KEY_ID ?? '',
+    secretAccessKey: settings.S3_SECRET_ACCESS_KEY ?? '',
+    region: settings.S3_REGION,
+    service: 's3',
+    retries: 0,
+  });
   const base = bucketUrl(settings);
 
   async function attempt(path: string, init: RequestInit): Promise<Buffer | null> {

@@ -35,7 +35,7 @@ export function addressOf(name: string, { params = [], query }: Sample): string 
   const filled = name.replace(/\{\w+\}/g, () =>
     encodeURIComponent(Buffer.from(String(left.shift())).toString()),
   );
-  const path = name.endsWith('/healthz') ? filled : filled.replace(' ', ` ${API_PATH}`);
+  const path = / \/(?:healthz|readyz)$/.test(name) ? filled : filled.replace(' ', ` ${API_PATH}`);
   return query ? `${path}?${new URLSearchParams(query).toString()}` : path;
 }
 
@@ -88,6 +88,7 @@ export async function samplesFor(firm: Firm, mark: string): Promise<Record<strin
 
   return {
     'GET /healthz': {},
+    'GET /readyz': {},
     'GET /live': {},
     'GET /console/live': {},
     'POST /auth/sign-in': { body: { account: (await firm.hire()).account, password: PASSWORD } },

@@ -30,5 +30,10 @@ export function memoryPhotoStore(): PhotoStore & { files: Map<string, Buffer> } 
       return Promise.resolve(bytes !== undefined);
     },
     remove: (path) => Promise.resolve(void files.delete(path)),
+    async *list(folder) {
+      for (const path of files.keys()) {
+        if (path.startsWith(`${folder}/`)) yield { path, writtenAt: 0 };
+      }
+    },
   };
 }
