@@ -1,6 +1,7 @@
 import { toIso } from '@field-repair/core';
 import type { Context } from './context.ts';
 import type { Tx } from './db/database.ts';
+import { preparedInsert } from './db/prepared.ts';
 import { digest } from './digest.ts';
 import { Refusal } from './refusal.ts';
 
@@ -12,6 +13,8 @@ export interface Action {
   /** What makes two requests the same action: its target, type and payload, not its version. */
   identity: unknown;
 }
+
+const insertAction = preparedInsert('action');
 
 /**
  * Runs `work` in a transaction, at most once for an action id; a repeat gets the first reply.
@@ -30,10 +33,13 @@ export async function once<Reply>(
     const reply = await work(tx);
     if (reply instanceof Refusal) return reply;
     const created_at = toIso(clock.now());
-    await tx.db
-      .insertInto('action')
-      .values({ caller_id, id, fingerprint, reply: JSON.stringify(reply), created_at })
-      .execute();
+    await insertAction(tx.db, {
+      caller_id,
+      id,
+      fingerprint,
+      reply: JSON.stringify(reply),
+      created_at,
+    });
     return reply;
   });
   if (!(result instanceof Refusal)) return result;

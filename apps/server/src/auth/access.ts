@@ -1,6 +1,7 @@
 import { SECOND_MS, toIso } from '@field-repair/core';
 import { LRUCache } from 'lru-cache';
 import type { CompanyScope, Context, TechnicianScope } from '../context.ts';
+import { prepared } from '../db/prepared.ts';
 import { digest } from '../digest.ts';
 import { Refusal } from '../refusal.ts';
 import { accessTokenReader } from './access-token.ts';
@@ -30,20 +31,30 @@ export const RECHECK_MS = 4 * SECOND_MS;
 export const unauthorized = new Refusal('unauthorized');
 export const notActive = new Refusal('account_not_active');
 
+const selectSignIn = prepared(
+  (db, { id, refresh_hash = '' }: { id?: string; refresh_hash?: string }) =>
+    db
+      .selectFrom('sign_in')
+      .innerJoin('technician', 'technician.auth_user_id', 'sign_in.account_id')
+      .innerJoin('company', 'company.id', 'technician.company_id')
+      .select([
+        'technician.id as technician_id',
+        'company_id',
+        'timezone',
+        'auth_user_id',
+        'active',
+      ])
+      .select(['sign_in.id as sign_in_id', 'expires_at as sign_in_expires_at', 'ended_at'])
+      .where(id ? 'sign_in.id' : 'refresh_hash', '=', id ?? refresh_hash),
+);
+
 /** Who holds a sign-in, if it is still good. Deactivation is told ahead of any other reason. */
 export async function checkSignIn(
   { database, clock }: Context,
   by: 'id' | 'refresh_hash',
   value: string,
 ): Promise<TechnicianCaller | Refusal> {
-  const found = await database.db
-    .selectFrom('sign_in')
-    .innerJoin('technician', 'technician.auth_user_id', 'sign_in.account_id')
-    .innerJoin('company', 'company.id', 'technician.company_id')
-    .select(['technician.id as technician_id', 'company_id', 'timezone', 'auth_user_id', 'active'])
-    .select(['sign_in.id as sign_in_id', 'expires_at as sign_in_expires_at', 'ended_at'])
-    .where(`sign_in.${by}`, '=', value)
-    .executeTakeFirst();
+  const [found] = await selectSignIn(database.db, { [by]: value });
   if (!found) return unauthorized;
   const { active, ended_at, ...caller } = found;
   if (!active) return notActive;
@@ -55,7 +66,7 @@ export async function checkKey(
   by: 'id' | 'key_hash',
   value: string,
 ): Promise<ConsoleCaller | Refusal> {
-  const caller = await database.db
+  const caller = await database.expressDb
     .selectFrom('console_key')
     .innerJoin('company', 'company.id', 'console_key.company_id')
     .select(['console_key.id as key_id', 'company_id', 'timezone'])

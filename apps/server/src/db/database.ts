@@ -9,18 +9,24 @@ export type Db = Kysely<Schema>;
 export type ColumnTypes = Record<'uuid' | 'time' | 'date' | 'json' | 'serialKey', string> & {
   /** The id column and the key of a table that is found only by other columns. */
   unindexedSerial: string;
+  /** The statements that index `order_search.grams`, word by word. */
+  gramIndex: string;
 };
 
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
   kind: 'sqlite' | 'postgres';
   db: Db;
+  /** Connections kept for dispatch's orders, so that they reach a phone however many others call. */
+  expressDb: Db;
   types: ColumnTypes;
   /** Ends a select whose rows must not change before the commit. */
   rowLock: RawBuilder<unknown>;
   /** Keeps other processes' migrations out until this transaction ends. */
   lockSchema: (db: Db) => Promise<unknown>;
   isDuplicate: (error: unknown) => boolean;
+  /** Up to `limit` orders, of any company, that have or once had all of these grams. */
+  ordersWithGrams: (grams: string[], limit: number) => RawBuilder<{ order_id: string }>;
   storePings: StorePings;
   /** How many calls of `storePings` are worth running at once. */
   pingWriters: number;
@@ -64,4 +70,10 @@ export function transactOn({ db, rowLock, changes, isDuplicate }: Engine): Datab
       throw error;
     }
   };
+}
+
+/** For short work only: whatever runs on these connections holds up assignments. */
+export function onExpress(database: Database): Database {
+  const express = { ...database, db: database.expressDb };
+  return { ...express, transact: transactOn(express) };
 }

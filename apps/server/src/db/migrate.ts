@@ -6,7 +6,7 @@ import { people } from './migrations/001-people.ts';
 import { settlements } from './migrations/001-settlements.ts';
 import type { Tables } from './tables.ts';
 
-/** Each gives statements separated by semicolons. A store's version is how many it has had. */
+/** Each gives statements that each end a line with a semicolon. A store's version is how many it has had. */
 const migrations: ((types: ColumnTypes) => string)[] = [
   (types) => people(types) + orders(types) + settlements(types),
 ];
@@ -38,7 +38,7 @@ export function migrate({ db, types, lockSchema }: Engine, ids: Ids): Promise<Ta
       );
     }
     for (const migration of migrations.slice(store.schema_version)) {
-      for (const statement of migration(types).split(';')) {
+      for (const statement of migration(types).split(/;$/m)) {
         if (statement.trim()) await sql.raw(statement).execute(tx);
       }
     }

@@ -1,3 +1,4 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import pg from 'pg';
 import { localChangeFeed, type Change, type ChangeFeed } from './changes.ts';
 
@@ -56,6 +57,7 @@ export async function postgresChangeFeed(
   async function send(client: pg.Client): Promise<void> {
     try {
       do {
+        await endOfTurn();
         const payloads = waiting;
         waiting = [];
         await client.query('select pg_notify($1, p) from unnest($2::text[]) p', [

@@ -99,6 +99,7 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
   return {
     kind: 'sqlite',
     db,
+    expressDb: db,
     types: {
       uuid: 'text',
       time: 'text',
@@ -106,10 +107,19 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
       json: JSON_TYPE,
       serialKey: 'integer primary key',
       unindexedSerial: 'integer primary key',
+      gramIndex: `create virtual table order_search_index using fts5 (
+          grams, content = order_search, content_rowid = id,
+          tokenize = ascii, detail = none, columnsize = 0
+        );
+        create trigger order_search_added after insert on order_search begin
+          insert into order_search_index (rowid, grams) values (new.id, new.grams); end`,
     },
     rowLock: sql``,
     lockSchema: () => Promise.resolve(),
     isDuplicate: (error) => /^SQLITE_CONSTRAINT_(?:UNIQUE|PRIMARYKEY)/.test(codeOf(error)),
+    ordersWithGrams: (grams, limit) => sql`select order_id from order_search where id in (
+      select rowid from order_search_index(${`"${grams.join('" "')}"`}) limit ${limit}
+    )`,
     // Holding Kysely's connection keeps this out of another request's open transaction.
     storePings: (group, receivedAt) =>
       db

@@ -48,6 +48,8 @@ export interface OrderKeys {
   work_ms: number | null;
   search_text: string;
   customer_key: string | null;
+  /** The whole order as JSON: one value is several times quicker to read than its columns. */
+  document: string;
 }
 
 /** On both databases, times are read and written as UTC ISO strings and dates as YYYY-MM-DD. */
@@ -82,6 +84,8 @@ export interface Tables {
   order_counter: { company_id: string; date: string; last_number: number };
   work_order: Omit<Order, 'open_note'> & { open_note: Json<Order['open_note']> } & OrderMarks &
     OrderKeys;
+  /** Narrows a search down. An edit adds a row and leaves the old one, which then matches in vain. */
+  order_search: { id: Generated<number>; order_id: string; grams: string };
   order_event: Omit<OrderEvent, 'id' | 'payload'> & {
     id: Generated<number>;
     payload: Json<OrderEvent['payload']>;
@@ -128,6 +132,7 @@ export const tableNames = Object.keys({
   technician_position: true,
   order_counter: true,
   work_order: true,
+  order_search: true,
   order_event: true,
   action: true,
   staged_photo: true,

@@ -3,7 +3,7 @@ import type { ConsoleMessage } from '@field-repair/core/console';
 import type { Context } from '../context.ts';
 import type { Change } from '../db/changes.ts';
 import { positionsOf } from '../location/queries.ts';
-import { ordersOf } from '../orders/queries.ts';
+import { findOrder } from '../orders/queries.ts';
 import { listUnapplied } from '../settlements/unapplied.ts';
 import { techniciansOf } from '../technicians/queries.ts';
 import { CLOSE_RECONNECT, type Seat, type Seats } from './seats.ts';
@@ -17,7 +17,7 @@ function tell(seats: Iterable<Seat>, message: LiveMessage | ConsoleMessage): voi
 
 /** Loads what changed and tells the sockets that may know of it. */
 export function createBroadcast(
-  { database: { db }, log }: Context,
+  { database: { db, expressDb }, log }: Context,
   seats: Seats,
 ): { send: (news: News) => void; idle: () => Promise<void> } {
   /** News of one thing goes out in order, so `order_removed` never overtakes a later assignment. */
@@ -53,9 +53,8 @@ export function createBroadcast(
         return settlement && tell(audienceOf(news), { type: 'unapplied_settlement', settlement });
       }
       case 'order': {
-        const order = await ordersOf(db, { company_id })
-          .where('id', '=', news.id)
-          .executeTakeFirstOrThrow();
+        const order = (await findOrder(expressDb, { company_id }, news.id))?.order;
+        if (!order) return;
         const holder = order.status === 'declined' ? null : order.technician_id;
         const mayRead = ({ caller }: Seat): boolean =>
           !('technician_id' in caller) || caller.technician_id === holder;

@@ -6,11 +6,14 @@ import {
   type Ping,
   type PingsReply,
 } from '@field-repair/core';
+import * as z from 'zod';
 import type { Cancel, Context, TechnicianScope } from '../context.ts';
 import { POSITIONS_PER_CHANGE } from '../db/changes.ts';
 import { createGroupCommit } from './group-commit.ts';
 
 const ANNOUNCE_EVERY_MS = SECOND_MS;
+
+const compiledPingSchema = z.compile(pingSchema);
 
 export interface Intake {
   take: (scope: TechnicianScope, sent: unknown[]) => Promise<PingsReply>;
@@ -22,7 +25,7 @@ function usablePings(sent: unknown[], now: number): Ping[] {
   const latest = toIso(now + limits.pingAheadMs);
   const pings: Ping[] = [];
   for (const candidate of sent) {
-    const ping = pingSchema.safeParse(candidate).data;
+    const ping = compiledPingSchema.safeParse(candidate).data;
     if (!ping || ping.accuracy_m > limits.pingAccuracyM || ping.recorded_at > latest) continue;
     // To the centimetre, which a float4 column gives back unchanged.
     ping.accuracy_m = Math.round(ping.accuracy_m * 100) / 100;

@@ -14,6 +14,7 @@ import {
 } from '@field-repair/core/console';
 import type * as z from 'zod';
 import type { Context } from '../context.ts';
+import { onExpress } from '../db/database.ts';
 import type { Api } from '../http/api.ts';
 import { idParams } from '../http/routes.ts';
 import { once } from '../once.ts';
@@ -25,6 +26,7 @@ import { detailOf, findOrder } from './queries.ts';
 
 export function consoleOrderRoutes(api: Api, context: Context): void {
   const { db } = context.database;
+  const express = { ...context, database: onExpress(context.database) };
 
   api.console('POST /orders', {
     summary: 'Create an order',
@@ -33,8 +35,8 @@ export function consoleOrderRoutes(api: Api, context: Context): void {
     status: 201,
     reply: orderReplySchema,
     handle: ({ caller, body, actionId: id }) =>
-      once(context, { caller_id: caller.company_id, id, identity: ['order', body] }, (tx) =>
-        createOrder(context, tx, caller, body),
+      once(express, { caller_id: caller.company_id, id, identity: ['order', body] }, (tx) =>
+        createOrder(express, tx, caller, body),
       ),
   });
 
@@ -42,7 +44,7 @@ export function consoleOrderRoutes(api: Api, context: Context): void {
     summary: 'List and search orders, newest first',
     query: ordersQuerySchema,
     reply: ordersPageSchema,
-    handle: ({ caller, query }) => listOrders(db, caller, query),
+    handle: ({ caller, query }) => listOrders(context.database, caller, query),
   });
 
   api.console('GET /orders/:id', {
@@ -65,7 +67,7 @@ export function consoleOrderRoutes(api: Api, context: Context): void {
       action: true,
       params: idParams,
       handle: ({ caller, params, body, actionId }) =>
-        commands.dispatch(context, caller, { name, orderId: params.id, actionId }, run, body),
+        commands.dispatch(express, caller, { name, orderId: params.id, actionId }, run, body),
     });
   }
 

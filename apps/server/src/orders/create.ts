@@ -2,12 +2,13 @@ import { localDate, toIso, type Order } from '@field-repair/core';
 import type { NewOrder } from '@field-repair/core/console';
 import type { CompanyScope, Context } from '../context.ts';
 import type { Tx } from '../db/database.ts';
+import { preparedInsert } from '../db/prepared.ts';
 import { refuseField, type Refusal } from '../refusal.ts';
 import { techniciansOf } from '../technicians/queries.ts';
-import { rowOf } from './order-row.ts';
+import { rowOf, searchRowOf } from './order-row.ts';
 import { NOWHERE, placeFrom } from './place.ts';
 import { inScope } from './queries.ts';
-import { raiseStamps, recordEvent } from './save.ts';
+import { insertSearchRow, raiseStamps, recordEvent } from './save.ts';
 
 /** What an order holds before its technician has done anything. */
 export const UNTOUCHED = {
@@ -18,6 +19,8 @@ export const UNTOUCHED = {
   accepted_at: null,
   started_at: null,
 } as const satisfies Partial<Order>;
+
+const insertOrder = preparedInsert('work_order');
 
 export async function checkAssignee(
   { db }: Tx,
@@ -113,7 +116,9 @@ export async function createOrder(
     last_dispatch_version: 1,
   };
   const marks = { assigned_version: 1, last_step_at: now };
-  await tx.db.insertInto('work_order').values(rowOf({ order, marks }, scope.timezone)).execute();
+  const row = rowOf({ order, marks }, scope.timezone);
+  await insertOrder(tx.db, row);
+  await insertSearchRow(tx.db, searchRowOf(row));
   await recordEvent(tx, order, order, {
     type: 'assign',
     payload: { technician_id, by: 'dispatch' },

@@ -23,12 +23,28 @@ export function customerKey({ customer_phone }: Order): string | null {
   return key.length >= SHORTEST_PHONE_NUMBER ? key : null;
 }
 
+/** Four Latin letters or digits, or two characters where one is neither: a Chinese word is that short. */
+const GRAM = /(?=([a-z\d]{4}|[a-z\d\P{ASCII}]\P{ASCII}|\P{ASCII}[a-z\d]))/gu;
+
+/** The short runs by which folded text is indexed. A text has every gram of any part of it. */
+export function gramsOf(folded: string): string[] {
+  return [...new Set(Array.from(folded.matchAll(GRAM), ([, gram = '']) => gram))];
+}
+
+export function searchRowOf({ id, search_text }: OrderRow): Insertable<Tables['order_search']> {
+  return { order_id: id, grams: gramsOf(search_text).join(' ') };
+}
+
+/** One Chinese character would make Node decode, hold and encode a whole reply as UTF-16. */
+function asciiJson(value: object): string {
+  const escape = (unit: string): string => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return JSON.stringify(value).replace(/[\x80-\uffff]/g, escape);
+}
+
 export function rowOf({ order, marks }: StoredOrder, timezone: string): OrderRow {
   const dateOf = (at: string | null): string | null => at && localDate(Date.parse(at), timezone);
   const { accepted_at, settled_at } = order;
-  return {
-    ...order,
-    ...marks,
+  const keys = {
     open_note: jsonOrNull(order.open_note),
     is_open: isOpen(order),
     is_outstanding: isOutstanding(order),
@@ -38,13 +54,16 @@ export function rowOf({ order, marks }: StoredOrder, timezone: string): OrderRow
     work_ms: accepted_at && settled_at ? Date.parse(settled_at) - Date.parse(accepted_at) : null,
     search_text: searchText(order),
     customer_key: customerKey(order),
+    document: asciiJson(order),
   };
+  return Object.assign({}, order, marks, keys);
 }
 
 /** The fields of `after` that differ from `before`. */
 export function differences<T extends object>(before: T, after: Partial<T>): Partial<T> {
-  const changed = Object.entries(after).filter(
-    ([field, value]) => value !== undefined && value !== before[field as keyof T],
-  );
-  return Object.fromEntries(changed) as Partial<T>;
+  const changed: Partial<T> = {};
+  for (const field in after) {
+    if (after[field] !== undefined && after[field] !== before[field]) changed[field] = after[field];
+  }
+  return changed;
 }

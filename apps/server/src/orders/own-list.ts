@@ -1,69 +1,50 @@
-import { ordersTag, tabOf, toIso, type Order } from '@field-repair/core';
-import { LRUCache } from 'lru-cache';
+import { ordersTag, tabOf, toIso } from '@field-repair/core';
 import type { Context, TechnicianScope } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { Content } from '../http/routes.ts';
-import { inScope, ordersOf } from './queries.ts';
 
-const CACHED_CHARACTERS = 8_000_000;
-
-type Rendered = Pick<Order, 'id' | 'version' | 'status' | 'settled_at' | 'cancelled_at'> & {
-  /** Sorts the list. */
-  appointment_at: string;
-  json: string;
-};
-
-function render(order: Order): Rendered {
-  const { id, version, status, settled_at, cancelled_at, appointment_at } = order;
-  const json = JSON.stringify(order);
-  return { id, version, status, settled_at, cancelled_at, appointment_at, json };
+interface Holder {
+  technician_id: string;
+  now: string;
 }
 
-/**
- * GET /orders. The database is always asked which orders the caller has, at which versions. An
- * order at a version never changes, so only those not seen before are loaded and serialised.
- */
-export function createOwnList({
-  database: { db, store },
-  clock,
-}: Context): (scope: TechnicianScope, ifNoneMatch: string | undefined) => Promise<Content> {
-  const cache = new LRUCache<string, Rendered>({
-    maxSize: CACHED_CHARACTERS,
-    sizeCalculation: ({ json }) => json.length,
-  });
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the query is the type
+const held = (db: Db, { technician_id, now }: Holder) =>
+  db
+    .selectFrom('work_order')
+    .select(['id', 'version'])
+    .where('technician_id', '=', technician_id)
+    .where('kept_until', '>=', now);
 
-  return async (scope, ifNoneMatch) => {
-    const now = clock.now();
-    const isKept = ['kept_until', '>=', toIso(now)] as const;
-    const held = await db
-      .selectFrom('work_order')
-      .select(['id', 'version'])
-      .where(inScope(scope))
-      .where(...isKept)
-      .execute();
-    const etag = ordersTag(store.store_epoch, held);
-    if (ifNoneMatch?.includes(etag.slice('W/'.length)))
-      return new Content(undefined, { etag }, 304);
+const heldVersions = prepared(held);
+const heldDocuments = prepared((db, holder: Holder) =>
+  held(db, holder)
+    .select(['status', 'settled_at', 'cancelled_at', 'document'])
+    .orderBy('appointment_at')
+    .orderBy('id'),
+);
 
-    let orders = held.flatMap(({ id, version }) => {
-      const known = cache.get(id);
-      return known?.version === version ? known : [];
-    });
-    if (orders.length < held.length) {
-      const loaded = await ordersOf(db, scope)
-        .where(...isKept)
-        .execute();
-      orders = loaded.map(render);
-      for (const order of orders) cache.set(order.id, order);
-    }
-    orders.sort((a, b) => (a.appointment_at + a.id < b.appointment_at + b.id ? -1 : 1));
+/** GET /orders. The reply is put together from the stored documents, which are never parsed. */
+export async function ownList(
+  { database: { db, store }, clock }: Context,
+  { technician_id }: TechnicianScope,
+  ifNoneMatch: string | undefined,
+): Promise<Content> {
+  const now = clock.now();
+  const holder = { technician_id, now: toIso(now) };
+  if (ifNoneMatch) {
+    const etag = ordersTag(store.store_epoch, await heldVersions(db, holder));
+    if (ifNoneMatch.includes(etag.slice('W/'.length))) return new Content(undefined, { etag }, 304);
+  }
 
-    const listed: string[] = [];
-    const earlier: string[] = [];
-    for (const order of orders) (tabOf(order, now) ? listed : earlier).push(order.json);
-    const epoch = JSON.stringify(store.store_epoch);
-    return new Content(
-      `{"orders":[${listed.join()}],"earlier_bills":[${earlier.join()}],"store_epoch":${epoch}}`,
-      { etag: ordersTag(store.store_epoch, orders), 'content-type': 'application/json' },
-    );
-  };
+  const orders = await heldDocuments(db, holder);
+  const listed: string[] = [];
+  const earlier: string[] = [];
+  for (const order of orders) (tabOf(order, now) ? listed : earlier).push(order.document);
+  const epoch = JSON.stringify(store.store_epoch);
+  return new Content(
+    `{"orders":[${listed.join()}],"earlier_bills":[${earlier.join()}],"store_epoch":${epoch}}`,
+    { etag: ordersTag(store.store_epoch, orders), 'content-type': 'application/json' },
+  );
 }

@@ -1,12 +1,7 @@
-import {
-  orderEventSchema,
-  orderSchema,
-  searchTerms,
-  type Order,
-  type OrderDetail,
-} from '@field-repair/core';
+import { orderEventSchema, orderSchema, type Order, type OrderDetail } from '@field-repair/core';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Db, Tx } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { columnsOf, type OrderMarks, type Schema } from '../db/tables.ts';
 import { loadSettlement } from '../settlements/settlement.ts';
 
@@ -37,27 +32,24 @@ export function ordersOf(
   return db.selectFrom('work_order').select(orderColumns).where(inScope(scope));
 }
 
-export function matching(query: string): Expression<SqlBool> {
-  const tests = searchTerms(query).map(
-    (term) => sql`search_text like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
-  );
-  return tests.length > 0 ? sql`${sql.join(tests, sql` and `)}` : sql`true`;
-}
+const selectOrder = prepared((db, wanted: OrderScope & { id: string }) =>
+  db
+    .selectFrom('work_order')
+    .select(['document', 'assigned_version', 'last_step_at'])
+    .where(inScope(wanted))
+    .where('id', '=', wanted.id),
+);
 
 export async function findOrder(
   db: Db,
-  scope: OrderScope,
+  { company_id, technician_id }: OrderScope,
   id: string,
   rowLock?: Tx['rowLock'],
 ): Promise<StoredOrder | undefined> {
-  const row = await ordersOf(db, scope)
-    .select(['assigned_version', 'last_step_at'])
-    .where('id', '=', id)
-    .$call((query) => (rowLock ? query.modifyEnd(rowLock) : query))
-    .executeTakeFirst();
+  const [row] = await selectOrder(db, { company_id, technician_id, id }, rowLock);
   if (!row) return undefined;
-  const { assigned_version, last_step_at, ...order } = row;
-  return { order, marks: { assigned_version, last_step_at } };
+  const { document, assigned_version, last_step_at } = row;
+  return { order: JSON.parse(document) as Order, marks: { assigned_version, last_step_at } };
 }
 
 export function lockOrder(tx: Tx, scope: OrderScope, id: string): Promise<StoredOrder | undefined> {

@@ -1,8 +1,9 @@
 import { toIso, type EventType, type Order } from '@field-repair/core';
 import type { CompanyScope, Context } from '../context.ts';
 import type { Tx } from '../db/database.ts';
+import { PIPELINED, prepared, preparedInsert } from '../db/prepared.ts';
 import type { OrderMarks } from '../db/tables.ts';
-import { differences, rowOf } from './order-row.ts';
+import { differences, rowOf, searchRowOf, type OrderRow } from './order-row.ts';
 import type { StoredOrder } from './queries.ts';
 
 export interface OrderChange {
@@ -17,6 +18,13 @@ export interface OrderChange {
 /** Dispatch's bookkeeping, which changes nothing that the technician works from. */
 const UNNOTICED: EventType[] = ['note_read', 'follow_up'];
 
+export const insertSearchRow = preparedInsert('order_search');
+const insertEvent = preparedInsert('order_event');
+
+const updateOrder = prepared((db, { id, ...changes }: Partial<OrderRow> & { id: string }) =>
+  db.updateTable('work_order').set(changes).where('id', '=', id).modifyEnd(PIPELINED),
+);
+
 function holdersOf(...orders: Order[]): string[] {
   return [...new Set(orders.flatMap((order) => order.technician_id ?? []))].sort();
 }
@@ -29,18 +37,15 @@ export async function recordEvent(
   { type, payload, at = after.updated_at }: Pick<OrderChange, 'type' | 'payload' | 'at'>,
 ): Promise<void> {
   const { id, company_id, technician_id, version, updated_at } = after;
-  await db
-    .insertInto('order_event')
-    .values({
-      order_id: id,
-      technician_id,
-      type,
-      payload: JSON.stringify(payload),
-      version,
-      at,
-      received_at: updated_at,
-    })
-    .execute();
+  await insertEvent(db, {
+    order_id: id,
+    technician_id,
+    type,
+    payload: JSON.stringify(payload),
+    version,
+    at,
+    received_at: updated_at,
+  });
   announce({ kind: 'order', company_id, id, technician_ids: holdersOf(before, after) });
 }
 
@@ -52,6 +57,7 @@ export async function raiseStamps({ db }: Tx, ...orders: Order[]): Promise<void>
       .updateTable('technician')
       .set((eb) => ({ orders_stamp: eb('orders_stamp', '+', 1) }))
       .where('id', '=', id)
+      .modifyEnd(PIPELINED)
       .execute();
   }
 }
@@ -67,11 +73,9 @@ export async function saveChange(
   const stamp = { version: before.order.version + 1, updated_at: toIso(clock.now()) };
   const order = { ...before.order, ...change.changes, ...stamp };
   const row = rowOf({ order, marks: { ...before.marks, ...change.marks } }, timezone);
-  await tx.db
-    .updateTable('work_order')
-    .set(differences(rowOf(before, timezone), row))
-    .where('id', '=', order.id)
-    .execute();
+  const changed = differences(rowOf(before, timezone), row);
+  await updateOrder(tx.db, { id: order.id, ...changed });
+  if (changed.search_text) await insertSearchRow(tx.db, searchRowOf(row));
   await recordEvent(tx, before.order, order, change);
   return order;
 }

@@ -7,14 +7,16 @@ import {
   transitionBodySchema,
   type Order,
 } from '@field-repair/core';
+import { sql } from 'kysely';
 import type { Context, TechnicianScope } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import type { Api } from '../http/api.ts';
 import { idParams } from '../http/routes.ts';
 import { notFound } from '../refusal.ts';
 import { customerKey } from './order-row.ts';
-import { createOwnList } from './own-list.ts';
-import { detailOf, findOrder, matching, ordersOf } from './queries.ts';
+import { ownList } from './own-list.ts';
+import { detailOf, findOrder, inScope, ordersOf } from './queries.ts';
+import { newestOrders } from './search.ts';
 import { takeStep } from './steps.ts';
 
 const SEARCH_RESULTS = 50;
@@ -34,27 +36,21 @@ async function earlierVisits(db: Db, scope: TechnicianScope, order: Order): Prom
 
 export function technicianOrderRoutes(api: Api, context: Context): void {
   const { db } = context.database;
-  const ownList = createOwnList(context);
 
   api.technician('GET /orders', {
     summary: 'All that the phone holds; answers If-None-Match with 304',
     reply: ordersReplySchema,
-    handle: ({ caller, request }) => ownList(caller, request.headers['if-none-match']),
+    handle: ({ caller, request }) => ownList(context, caller, request.headers['if-none-match']),
   });
 
   api.technician('GET /orders/search', {
     summary: "Find among the caller's own orders of any age, newest first",
     query: searchQuerySchema,
     reply: searchReplySchema,
-    handle: async ({ caller, query }) => ({
-      orders: await ordersOf(db, caller)
-        .where('status', '!=', 'declined')
-        .where(matching(query.q))
-        .orderBy('created_at', 'desc')
-        .orderBy('number', 'desc')
-        .limit(SEARCH_RESULTS)
-        .execute(),
-    }),
+    async handle({ caller, query }) {
+      const own = [inScope(caller), sql<boolean>`status != 'declined'`];
+      return { orders: await newestOrders(context.database, own, query.q, SEARCH_RESULTS) };
+    },
   });
 
   api.technician('GET /orders/:id', {

@@ -14,6 +14,8 @@ export const timeInputSchema = z.iso
   .datetime({ offset: true, abort: true, error: 'must be an ISO 8601 time with an offset' })
   .refine((time) => IN_RANGE.test(time), { error: RANGE_ERROR, abort: true })
   .overwrite((time) => {
+    // The app sends this form, and converting is the dearest part of checking a ping.
+    if (time.length === 'YYYY-MM-DDTHH:mm:ss.sssZ'.length && time.endsWith('Z')) return time;
     const ms = Date.parse(time);
     return Number.isNaN(ms) ? time : toIso(ms);
   });

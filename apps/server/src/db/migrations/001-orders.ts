@@ -1,6 +1,6 @@
 import type { ColumnTypes } from '../database.ts';
 
-export const orders = ({ uuid, time, date, json, serialKey }: ColumnTypes): string => `
+export const orders = ({ uuid, time, date, json, serialKey, gramIndex }: ColumnTypes): string => `
 create table order_counter (
   company_id ${uuid} not null references company,
   date ${date} not null,
@@ -56,6 +56,7 @@ create table work_order (
   work_ms bigint,
   search_text text not null,
   customer_key text,
+  document text not null,
   unique (company_id, number),
   foreign key (company_id, technician_id) references technician (company_id, id)
 );
@@ -76,6 +77,13 @@ create index order_own_customer on work_order (technician_id, customer_key, sett
   where settled_at is not null;
 create index order_own_settled on work_order (technician_id, settled_date)
   where settled_date is not null;
+
+create table order_search (
+  id ${serialKey},
+  order_id ${uuid} not null references work_order,
+  grams text not null
+);
+${gramIndex};
 
 create table order_event (
   id ${serialKey},

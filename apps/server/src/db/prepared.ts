@@ -1,0 +1,65 @@
+import {
+  sql,
+  type Compilable,
+  type CompiledQuery,
+  type InsertObject,
+  type RawBuilder,
+} from 'kysely';
+import type { Db } from './database.ts';
+import type { Schema, Tables } from './tables.ts';
+
+export const PIPELINED_MARK = '/* pipelined */';
+
+/**
+ * Ends a write inside a transaction whose result nobody reads. On PostgreSQL it then travels with
+ * the next statement, and if it fails, that statement or the commit throws its error.
+ */
+export const PIPELINED = sql.raw(PIPELINED_MARK);
+
+type Query<Row> = Compilable<Row> & { modifyEnd(ending: RawBuilder<unknown>): Compilable<Row> };
+
+class Slot {
+  constructor(readonly name: string) {}
+}
+
+/**
+ * For the busiest queries, which take Kysely longer to build than the database to run. `build`
+ * is called once for each set of names, with stand-ins for the values: it may bind them and ask
+ * whether one is given, but not compute with them. `rowLock` is the transaction's, for a select that locks.
+ */
+export function prepared<Values extends object, Row>(
+  build: (db: Db, values: Values) => Query<Row>,
+): (db: Db, values: Values, rowLock?: RawBuilder<unknown>) => Promise<Row[]> {
+  const byDialect = new WeakMap<object, Map<string, CompiledQuery<Row>>>();
+
+  function compile(db: Db, names: string[], rowLock?: RawBuilder<unknown>): CompiledQuery<Row> {
+    const { adapter } = db.getExecutor();
+    const known = byDialect.get(adapter) ?? new Map<string, CompiledQuery<Row>>();
+    const key = names.join() + (rowLock ? ' locked' : '');
+    let query = known.get(key);
+    if (!query) {
+      const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
+      const built = build(db, slots as Values);
+      query = (rowLock ? built.modifyEnd(rowLock) : built).compile();
+      byDialect.set(adapter, known.set(key, query));
+    }
+    return query;
+  }
+
+  return async (db, values, rowLock) => {
+    const given = values as Record<string, unknown>;
+    const names = Object.keys(given).filter((name) => given[name] !== undefined);
+    const query = compile(db, names, rowLock);
+    const parameters = query.parameters.map((slot) =>
+      slot instanceof Slot ? given[slot.name] : slot,
+    );
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
+
+/** A pipelined insert of one row. */
+export function preparedInsert<Name extends keyof Tables>(
+  table: Name,
+): (db: Db, row: InsertObject<Schema, Name>) => Promise<unknown> {
+  return prepared((db, row) => db.insertInto(table).values(row).modifyEnd(PIPELINED));
+}

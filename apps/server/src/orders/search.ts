@@ -1,0 +1,56 @@
+import { searchTerms, toIso, type Order } from '@field-repair/core';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Engine } from '../db/database.ts';
+import { gramsOf } from './order-row.ts';
+
+export type Filter = Expression<SqlBool>;
+
+/** Text that is in a tenth of the orders or more is found soonest by reading the newest. */
+const RECENT_PAGES = 10;
+/** Past this many, reading on from the newest fills a page sooner than loading each of them. */
+const MOST_CANDIDATES = 2000;
+
+function allOf(filters: Filter[]): Filter {
+  return sql`${sql.join(filters, sql` and `)}`;
+}
+
+function containing(term: string): Filter {
+  return sql`search_text like ${`%${term.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+}
+
+/** The newest orders that pass the filters, which must hold the caller's scope, and match `text`. */
+export async function newestOrders(
+  { db, ordersWithGrams }: Engine,
+  filters: Filter[],
+  text: string,
+  limit: number,
+): Promise<Order[]> {
+  const newest = db
+    .selectFrom('work_order')
+    .orderBy('created_at', 'desc')
+    .orderBy('number', 'desc');
+  async function page(...where: Filter[]): Promise<Order[]> {
+    const rows = await newest.select('document').where(allOf(where)).limit(limit).execute();
+    return rows.map(({ document }) => JSON.parse(document) as Order);
+  }
+
+  const terms = searchTerms(text);
+  const wanted = allOf([...filters, ...terms.map(containing)]);
+  const grams = gramsOf(terms.join(' '));
+  if (grams.length === 0) return page(wanted);
+
+  const edge = newest
+    .select('created_at')
+    .where(allOf(filters))
+    .limit(1)
+    .offset(RECENT_PAGES * limit);
+  const recent = await page(wanted, sql`created_at >= coalesce(${edge}, ${toIso(0)})`);
+  if (recent.length === limit) return recent;
+
+  const { rows } = await ordersWithGrams(grams, MOST_CANDIDATES).execute(db);
+  if (rows.length === MOST_CANDIDATES) return page(wanted);
+  if (rows.length === 0) return [];
+  const ids = sql.join(rows.map((row) => row.order_id));
+  // The `case` hides the filters from the planner, which would walk their index and not the ids.
+  return page(sql`id in (${ids})`, sql`case when ${wanted} then true else false end`);
+}
