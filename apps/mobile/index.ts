@@ -1,3 +1,5 @@
+// First, for Fast Refresh on the web.
+import '@expo/metro-runtime';
 // The system starts the location task with no screen mounted, so nothing it needs is under a route.
 import './src/platform/start-up.ts';
 import './src/features/boot.ts';

@@ -64,13 +64,11 @@ test("reminders follow the list, and a button's tap reaches an app that it launc
   await syncReminders([reminder('moved', 20)]);
   expect([...scheduled.values()]).toMatchObject([{ trigger: { date: now + 20 * MINUTE } }]);
 
-  handset.kill();
-  await handset.skip(21 * MINUTE);
-  handset.launchWithNoScreen();
-  await handset.wait(1);
+  handset.stayClosed(21 * MINUTE);
   expect(shown).toMatchObject([{ sounded: true, content: { categoryIdentifier: 'extend' } }]);
   tapNotification(device, shown[0], categories.get('extend')![0].identifier);
 
+  handset.launchWithNoScreen();
   const taps: unknown[] = [];
   const { onNotificationTap } = load('notifications');
   onNotificationTap((tap: unknown) => taps.push(tap))();

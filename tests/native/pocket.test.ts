@@ -43,9 +43,8 @@ test('the task, started cold with an expired token, stores a ping and drains the
   device.setOnline(false);
   expect(await session.takeStep(order.id, { type: 'start', payload: {} })).toEqual({ ok: true });
   putInPocket();
-  handset.kill();
   // An access token lasts 15 minutes.
-  await handset.skip(20 * MINUTE);
+  handset.stayClosed(20 * MINUTE);
   device.online = true;
   device.battery = 0.42;
   device.location.at = { lat: 31.2401, lng: 121.4902 };

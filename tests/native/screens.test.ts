@@ -140,6 +140,6 @@ test('a notification opens its order from a closed app, in Chinese, with the pin
   const { screen } = handset.ui;
   const layout = { width: 360, height: 160 };
   (await app.control('img' as never, /./)).props.onLayout({ nativeEvent: { layout } });
-  const source = await eventually(() => screen.UNSAFE_getByType('GeoJSONSource' as never));
-  expect(source.props.data.features[0].geometry.coordinates).toEqual([order.lng, order.lat]);
+  const camera = await eventually(() => screen.UNSAFE_getByType('Camera' as never));
+  expect(camera.props.center).toEqual([order.lng, order.lat]);
 });

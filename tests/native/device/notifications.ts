@@ -19,9 +19,9 @@ function present(device: Device, request: Untyped) {
   shown.push({ ...request, date: Date.now(), sounded: Boolean(request.content.sound) && loud });
 }
 
-export function presentDueNotifications(device: Device) {
+export function presentDueNotifications(device: Device, now = Date.now()) {
   for (const [identifier, request] of device.notifications.scheduled) {
-    if (request.trigger.date > Date.now()) continue;
+    if (request.trigger.date > now) continue;
     device.notifications.scheduled.delete(identifier);
     present(device, request);
   }

@@ -36,6 +36,10 @@ export class Handset {
   /** Runs the entry file and mounts nothing, as the system does for the location task. */
   launchWithNoScreen() {
     jest.resetModules();
+    this.runEntryFile();
+  }
+
+  private runEntryFile() {
     this.running = true;
     startTimers(this.device, Date.now() + this.aheadMs);
     trimIntlToHermes();
@@ -43,7 +47,8 @@ export class Handset {
     // Loading it installs its own fetch, which has no native side here.
     require('expo');
     this.traffic = connect(this.device);
-    // It only registers the root component, which `open` mounts.
+    // One talks to the development server. The other registers the root, which `open` mounts.
+    jest.doMock('@expo/metro-runtime', () => ({}));
     jest.doMock('expo-router/entry', () => ({}));
     require(join(APP, 'index.ts'));
     this.phone = this.module('platform/phone.ts').phone;
@@ -52,11 +57,13 @@ export class Handset {
   /** A tap on the app's icon. */
   async open() {
     this.device.appState = 'active';
-    this.launchWithNoScreen();
+    jest.resetModules();
+    // Before the phone's clock starts, which loading it would replace with a stopped one.
+    this.ui = require('@testing-library/react-native/pure');
+    this.runEntryFile();
     const { createElement } = require('react');
     const { ExpoRoot } = require('expo-router');
     const routesIn = require('expo-router/build/testing-library/require-context-ponyfill').default;
-    this.ui = require('@testing-library/react-native/pure');
     const root = createElement(ExpoRoot, { context: routesIn(join(APP, 'app')), location: '/' });
     this.unmount = this.ui.render(root).unmount;
     // The app runs freely against a real server, so updates come outside any act().
@@ -106,11 +113,10 @@ export class Handset {
     await this.settle();
   }
 
-  /** Moves the clock on in one leap, with no fixes. */
-  async skip(ms: number) {
-    await this.settle();
+  /** Lets time pass while the app is not running. */
+  stayClosed(ms: number) {
+    this.kill();
     this.aheadMs += ms;
-    if (this.running) jest.setSystemTime(Date.now() + ms);
-    presentDueNotifications(this.device);
+    presentDueNotifications(this.device, Date.now() + this.aheadMs);
   }
 }

@@ -1,6 +1,7 @@
 import { Component, lazy, memo, Suspense, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MapProps } from './map/map-props.ts';
+import { Pin } from './map/pin.tsx';
 import type { Size } from './map/scene.ts';
 
 const LoadedMap = memo(
@@ -31,10 +32,7 @@ export interface MapViewProps extends MapProps {
 
 export function MapView({ label, style, ...map }: MapViewProps): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
-  const { pin, pinEdge } = map.colors;
-  const barePin = map.pin && (
-    <View style={[styles.pin, { backgroundColor: pin, borderColor: pinEdge }]} />
-  );
+  const barePin = <Pin {...map} />;
   return (
     <View
       // A tile provider's credit is a link, which an image may not contain.
@@ -48,7 +46,9 @@ export function MapView({ label, style, ...map }: MapViewProps): ReactNode {
       }}
     >
       <Optional instead={barePin}>
-        <Suspense fallback={barePin}>{size && <LoadedMap {...map} size={size} />}</Suspense>
+        <Suspense fallback={barePin}>
+          {size ? <LoadedMap {...map} size={size} /> : barePin}
+        </Suspense>
       </Optional>
     </View>
   );
@@ -56,5 +56,4 @@ export function MapView({ label, style, ...map }: MapViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-  pin: { width: 24, height: 24, borderRadius: 12, borderWidth: 3 },
 });

@@ -2,10 +2,10 @@ import { Camera, GeoJSONSource, Layer, Map } from '@maplibre/maplibre-react-nati
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CanvasProps } from './canvas-props.ts';
-import { layers, SOURCE } from './scene.ts';
+import { TRAIL, trailLayer } from './scene.ts';
 
 /** It takes no gestures, so a thumb on it scrolls the screen. */
-export function Canvas({ base, view, drawn, colors, onBaseFailed }: CanvasProps): ReactElement {
+export function Canvas({ base, view, trail, color, onBaseFailed }: CanvasProps): ReactElement {
   return (
     <Map
       style={StyleSheet.absoluteFill}
@@ -24,10 +24,8 @@ export function Canvas({ base, view, drawn, colors, onBaseFailed }: CanvasProps)
       onDidFailLoadingMap={onBaseFailed}
     >
       <Camera initialViewState={view} {...view} duration={0} />
-      <GeoJSONSource id={SOURCE} data={drawn}>
-        {layers(colors).map((layer) => (
-          <Layer key={layer.id} {...(layer as ComponentProps<typeof Layer>)} />
-        ))}
+      <GeoJSONSource id={TRAIL} data={trail}>
+        <Layer {...(trailLayer(color) as ComponentProps<typeof Layer>)} />
       </GeoJSONSource>
     </Map>
   );

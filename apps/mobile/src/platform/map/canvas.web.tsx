@@ -1,7 +1,7 @@
 import type * as MapLibre from 'maplibre-gl';
 import { use, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import type { CanvasProps } from './canvas-props.ts';
-import { layers, SOURCE } from './scene.ts';
+import { TRAIL, trailLayer } from './scene.ts';
 
 // Served as published, since the library finds its worker beside its own address.
 const FOLDER = '/maplibre';
@@ -12,9 +12,11 @@ stylesheet.href = `${FOLDER}/maplibre-gl.css`;
 document.head.append(stylesheet);
 
 const library = import(/* @metro-ignore */ `${FOLDER}/maplibre-gl.mjs`) as Promise<typeof MapLibre>;
+// `use` hands a failure to the map's error boundary, perhaps only later.
+library.catch(() => undefined);
 
 /** It takes no gestures, so a thumb on it scrolls the screen. */
-export function Canvas({ base, view, drawn, colors, onBaseFailed }: CanvasProps): ReactElement {
+export function Canvas({ base, view, trail, color, onBaseFailed }: CanvasProps): ReactElement {
   const { Map } = use(library);
   const container = useRef<HTMLDivElement>(null);
   const shown = useRef<MapLibre.Map>(null);
@@ -22,13 +24,10 @@ export function Canvas({ base, view, drawn, colors, onBaseFailed }: CanvasProps)
   const draw = useEffectEvent(() => {
     const map = shown.current;
     if (!map) return;
-    const source = map.getSource<MapLibre.GeoJSONSource>(SOURCE);
-    if (source) void source.setData(drawn);
-    else map.addSource(SOURCE, { type: 'geojson', data: drawn });
-    for (const layer of layers(colors)) {
-      if (map.getLayer(layer.id)) map.removeLayer(layer.id);
-      map.addLayer(layer);
-    }
+    const source = map.getSource<MapLibre.GeoJSONSource>(TRAIL);
+    if (source) void source.setData(trail);
+    else map.addSource(TRAIL, { type: 'geojson', data: trail }).addLayer(trailLayer(color));
+    map.setPaintProperty(TRAIL, 'line-color', color);
     map.jumpTo(view);
   });
   const fail = useEffectEvent(onBaseFailed);
@@ -41,6 +40,9 @@ export function Canvas({ base, view, drawn, colors, onBaseFailed }: CanvasProps)
       interactive: false,
       attributionControl: typeof base === 'string' && {},
     });
+    // Until its worker has drawn the land, and for good if that cannot load, all would be sea.
+    map.getCanvas().style.opacity = '0';
+    map.once('load', () => (map.getCanvas().style.opacity = '1'));
     map.once('style.load', () => {
       shown.current = map;
       draw();
@@ -53,7 +55,7 @@ export function Canvas({ base, view, drawn, colors, onBaseFailed }: CanvasProps)
     };
   }, [Map, base]);
 
-  useEffect(() => draw(), [drawn, view, colors]);
+  useEffect(() => draw(), [trail, view, color]);
 
   return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
 }

@@ -4,9 +4,11 @@ import { StyleSheet, Text, useColorScheme } from 'react-native';
 import { loadGazetteer } from '../gazetteer.ts';
 import { Canvas } from './canvas.tsx';
 import type { MapProps } from './map-props.ts';
-import { features, LABEL, placeLabels, viewOf, type Size } from './scene.ts';
+import { Pin } from './pin.tsx';
+import { LABEL, offset, placeLabels, trailLine, viewOf, type Size } from './scene.ts';
 
-const gazetteer = loadGazetteer();
+// The outline does without its names when they cannot be fetched.
+const gazetteer = loadGazetteer().catch(() => ({ placesNear: () => [] }));
 
 export function LoadedMap({ size, ...map }: MapProps & { size: Size }): ReactElement | null {
   const { placesNear } = use(gazetteer);
@@ -23,8 +25,8 @@ export function LoadedMap({ size, ...map }: MapProps & { size: Size }): ReactEle
       <Canvas
         base={base}
         view={view}
-        drawn={features(map)}
-        colors={map.colors}
+        trail={trailLine(map)}
+        color={map.colors.pin}
         onBaseFailed={() => setFailedUrl(map.styleUrl)}
       />
       {styleUrl === null &&
@@ -39,6 +41,7 @@ export function LoadedMap({ size, ...map }: MapProps & { size: Size }): ReactEle
             {name}
           </Text>
         ))}
+      <Pin {...map} at={map.pin ? offset(map.pin, view) : undefined} />
     </>
   );
 }

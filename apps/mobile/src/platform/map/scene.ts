@@ -1,70 +1,28 @@
 import type { Point } from '@field-repair/core';
 import type { NamedPoint } from '@field-repair/core/places/nearby';
-import type { CircleLayerSpecification, LineLayerSpecification } from 'maplibre-gl';
+import type { LineLayerSpecification } from 'maplibre-gl';
 import type { MapProps } from './map-props.ts';
 
-/** What the phone's map and the browser's both draw over the base map. */
-
-export const SOURCE = 'job';
+// Where things go on the map, for the phone's and the browser's alike.
 
 export function lngLat({ lng, lat }: Point): [number, number] {
   return [lng, lat];
 }
 
-export function features({ pin, trail = [] }: MapProps): GeoJSON.FeatureCollection {
-  const feature = (kind: string, geometry: GeoJSON.Geometry): GeoJSON.Feature => ({
-    type: 'Feature',
-    properties: { kind },
-    geometry,
-  });
-  const drawn: GeoJSON.Feature[] = [];
-  if (trail.length > 1) {
-    drawn.push(feature('trail', { type: 'LineString', coordinates: trail.map(lngLat) }));
-  }
-  if (pin) {
-    const kind = pin.approximate ? 'area' : 'door';
-    drawn.push(feature(kind, { type: 'Point', coordinates: lngLat(pin) }));
-  }
-  return { type: 'FeatureCollection', features: drawn };
+export function trailLine({ trail = [] }: MapProps): GeoJSON.MultiLineString {
+  return { type: 'MultiLineString', coordinates: trail.length > 1 ? [trail.map(lngLat)] : [] };
 }
 
-type Layer = LineLayerSpecification | CircleLayerSpecification;
+export const TRAIL = 'technician-trail';
 
-export function layers({ pin, pinEdge }: MapProps['colors']): Layer[] {
-  const of = (kind: string): Pick<Layer, 'id' | 'source' | 'filter'> => ({
-    id: `${SOURCE}-${kind}`,
-    source: SOURCE,
-    filter: ['==', ['get', 'kind'], kind],
-  });
-  return [
-    {
-      ...of('trail'),
-      type: 'line',
-      layout: { 'line-join': 'round', 'line-cap': 'round' },
-      paint: { 'line-color': pin, 'line-width': 3 },
-    },
-    {
-      ...of('area'),
-      type: 'circle',
-      paint: {
-        'circle-radius': 34,
-        'circle-color': pin,
-        'circle-opacity': 0.18,
-        'circle-stroke-color': pin,
-        'circle-stroke-width': 1.5,
-      },
-    },
-    {
-      ...of('door'),
-      type: 'circle',
-      paint: {
-        'circle-radius': 9,
-        'circle-color': pin,
-        'circle-stroke-color': pinEdge,
-        'circle-stroke-width': 3,
-      },
-    },
-  ];
+export function trailLayer(color: string): LineLayerSpecification {
+  return {
+    id: TRAIL,
+    source: TRAIL,
+    type: 'line',
+    layout: { 'line-join': 'round', 'line-cap': 'round' },
+    paint: { 'line-color': color, 'line-width': 3 },
+  };
 }
 
 export interface Size {
@@ -80,11 +38,15 @@ export interface View {
 const WORLD_PX = 512;
 const MARGIN_PX = 24;
 
-/** Points to the right and down from the view's centre. Mercator is even enough across a city. */
-function offset(point: Point, { center: [lng, lat], zoom }: View): { x: number; y: number } {
+/** Mercator's northing, in the units of a degree of longitude. */
+function northing(lat: number): number {
+  return (Math.asinh(Math.tan((lat * Math.PI) / 180)) * 180) / Math.PI;
+}
+
+/** Screen points to the right and down from the view's centre. */
+export function offset(point: Point, { center: [lng, lat], zoom }: View): { x: number; y: number } {
   const perDegree = (WORLD_PX * 2 ** zoom) / 360;
-  const stretch = 1 / Math.cos((lat * Math.PI) / 180);
-  return { x: (point.lng - lng) * perDegree, y: (lat - point.lat) * perDegree * stretch };
+  return { x: (point.lng - lng) * perDegree, y: (northing(lat) - northing(point.lat)) * perDegree };
 }
 
 /** Takes in the pin and the trail. The outline has no streets, so it stays farther out. */
