@@ -2,7 +2,7 @@ import websocket from '@fastify/websocket';
 import { API_PATH, SERVER_TIME_HEADER } from '@field-repair/core';
 import { CONSOLE_PATH } from '@field-repair/core/console';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { createAccess, type Access } from './auth/access.ts';
+import { createAccess, type Access } from './auth/access-cache.ts';
 import { authRoutes } from './auth/routes.ts';
 import { companyRoutes } from './company/routes.ts';
 import type { Context } from './context.ts';

@@ -1,10 +1,7 @@
-import { SECOND_MS, toIso } from '@field-repair/core';
-import { LRUCache } from 'lru-cache';
+import { MINUTE_MS, SECOND_MS, toIso } from '@field-repair/core';
 import type { CompanyScope, Context, TechnicianScope } from '../context.ts';
 import { prepared } from '../db/prepared.ts';
-import { digest } from '../digest.ts';
 import { Refusal } from '../refusal.ts';
-import { accessTokenReader } from './access-token.ts';
 
 export interface TechnicianCaller extends TechnicianScope {
   auth_user_id: string;
@@ -16,17 +13,14 @@ export interface ConsoleCaller extends CompanyScope {
   key_id: string;
 }
 
-export interface Access {
-  technician: (accessToken: string) => Promise<TechnicianCaller | Refusal>;
-  console: (key: string) => Promise<ConsoleCaller | Refusal>;
-  close: () => void;
-}
-
 /**
- * How long a check is trusted. Revocations are announced, which ends that trust at once; this
- * keeps the five-second promise when the announcement is lost.
+ * Revocations are announced, which shuts a caller out at once. Looking for them this often keeps
+ * the five-second promise when an announcement is lost.
  */
 export const RECHECK_MS = 4 * SECOND_MS;
+
+/** Covers a slow commit, and processes whose clocks disagree. */
+const LOOK_BACK_MS = MINUTE_MS;
 
 export const unauthorized = new Refusal('unauthorized');
 export const notActive = new Refusal('account_not_active');
@@ -76,57 +70,12 @@ export async function checkKey(
   return caller ?? unauthorized;
 }
 
-interface Trusted<Caller> {
-  caller: Caller;
-  from: number;
-  until: number;
-}
-
-export function createAccess(context: Context): Access {
-  const { clock, database } = context;
-  const readToken = accessTokenReader(context);
-  const tokens = new LRUCache<string, Trusted<TechnicianCaller>>({ max: 4000 });
-  const keys = new LRUCache<string, Trusted<ConsoleCaller>>({ max: 500 });
-  let revocations = 0;
-
-  const close = database.changes.subscribe((change) => {
-    if (change.kind !== 'access') return;
-    revocations += 1;
-    keys.clear();
-    for (const [token, { caller }] of [...tokens.entries()]) {
-      if (caller.technician_id === change.caller_id) tokens.delete(token);
-    }
-  });
-
-  function remembering<Caller>(
-    cache: LRUCache<string, Trusted<Caller>>,
-    check: (bearer: string) => Promise<[Caller | Refusal, expiresAt: number]>,
-  ): (bearer: string) => Promise<Caller | Refusal> {
-    return async (bearer) => {
-      const now = clock.now();
-      const known = cache.get(bearer);
-      if (known && known.from <= now && now < known.until) return known.caller;
-      const revocationsBefore = revocations;
-      const [caller, expiresAt] = await check(bearer);
-      if (caller instanceof Refusal) return caller;
-      if (expiresAt <= now) return unauthorized;
-      if (revocations === revocationsBefore) {
-        cache.set(bearer, { caller, from: now, until: Math.min(now + RECHECK_MS, expiresAt) });
-      }
-      return caller;
-    };
-  }
-
-  return {
-    technician: remembering(tokens, async (token) => {
-      const claims = readToken(token);
-      if (!claims) return [unauthorized, 0];
-      return [await checkSignIn(context, 'id', claims.sid), claims.exp * SECOND_MS];
-    }),
-    console: remembering(keys, async (key) => [
-      await checkKey(context, 'key_hash', digest(key)),
-      Infinity,
-    ]),
-    close,
-  };
+/** The sign-ins that ended since about then. One query, however many phones are signed in. */
+export async function endedSince({ database }: Context, time: number): Promise<Set<string>> {
+  const rows = await database.db
+    .selectFrom('sign_in')
+    .select('id')
+    .where('ended_at', '>=', toIso(time - LOOK_BACK_MS))
+    .execute();
+  return new Set(rows.map((row) => row.id));
 }

@@ -56,7 +56,13 @@ function preparing(pool: pg.Pool): () => Promise<PostgresPoolClient> {
     const known = clients.get(client);
     if (known) return known;
     const send: Send = (text, values) =>
-      client.query({ text, values, name: names.get(text) ?? nameOf(text, values) }).catch(asOutage);
+      new Promise<pg.QueryResult>((resolve, reject) => {
+        // Given as an object, the query would be cloned through its property descriptors.
+        const query = new pg.Query(text, values, (error, result) =>
+          error ? reject(error) : resolve(result),
+        );
+        client.query(Object.assign(query, { name: names.get(text) ?? nameOf(text, values) }));
+      }).catch(asOutage);
     await send("set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off", []).catch(
       (error: unknown) => {
         client.release(true);

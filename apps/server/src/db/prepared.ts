@@ -49,11 +49,9 @@ export function prepared<Values extends object, Row>(
   return async (db, values, rowLock) => {
     const given = values as Record<string, unknown>;
     const names = Object.keys(given).filter((name) => given[name] !== undefined);
-    const query = compile(db, names, rowLock);
-    const parameters = query.parameters.map((slot) =>
-      slot instanceof Slot ? given[slot.name] : slot,
-    );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const { query, queryId, sql: text, parameters: slots } = compile(db, names, rowLock);
+    const parameters = slots.map((slot) => (slot instanceof Slot ? given[slot.name] : slot));
+    return (await db.executeQuery<Row>({ query, queryId, sql: text, parameters })).rows;
   };
 }
 

@@ -1,5 +1,5 @@
 import { CLOSE_UNAUTHORIZED, liveRequestSchema, type LiveRequest } from '@field-repair/core';
-import type { Access } from '../auth/access.ts';
+import type { Access } from '../auth/access-cache.ts';
 import type { Context } from '../context.ts';
 import { perMinute } from '../limits/rate.ts';
 import { serverLimits } from '../limits/server-limits.ts';

@@ -1,11 +1,8 @@
-import { CLOSE_UNAUTHORIZED, MINUTE_MS, toIso } from '@field-repair/core';
-import { checkKey, checkSignIn, RECHECK_MS } from '../auth/access.ts';
+import { CLOSE_UNAUTHORIZED, toIso } from '@field-repair/core';
+import { checkKey, checkSignIn, endedSince, RECHECK_MS } from '../auth/access.ts';
 import type { Cancel, Context } from '../context.ts';
 import { Refusal } from '../refusal.ts';
 import type { Seat, Seats } from './seats.ts';
-
-/** Covers a slow commit, and processes whose clocks disagree. */
-const LOOK_BACK_MS = MINUTE_MS;
 
 export interface Watch {
   /** Closes those of these sockets whose sign-in or key no longer holds. */
@@ -18,7 +15,7 @@ export interface Watch {
 
 /** Finds revocations that were never announced here, such as a command's in another process. */
 export function createWatch(context: Context, seats: Seats): Watch {
-  const { clock, database, log } = context;
+  const { clock, log } = context;
   let cancel: Cancel | undefined;
   let checkedUpTo = clock.now();
   const running = new Set<Promise<unknown>>();
@@ -45,12 +42,7 @@ export function createWatch(context: Context, seats: Seats): Watch {
   /** One query however many phones are connected; only those that it names are looked up. */
   async function sweep(): Promise<void> {
     const now = clock.now();
-    const rows = await database.db
-      .selectFrom('sign_in')
-      .select('id')
-      .where('ended_at', '>=', toIso(checkedUpTo - LOOK_BACK_MS))
-      .execute();
-    const ended = new Set(rows.map((row) => row.id));
+    const ended = await endedSince(context, checkedUpTo);
     const time = toIso(now);
     await recheck(
       [...seats.all].filter(
