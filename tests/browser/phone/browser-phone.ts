@@ -58,6 +58,18 @@ export class BrowserPhone implements Driver {
     await this.page.waitForFunction(() => navigator.serviceWorker.controller);
   }
 
+  /** Every record that the app has on disk. */
+  storedText() {
+    return this.page.evaluate(async () => {
+      const result = <T>(request: IDBRequest<T>) =>
+        new Promise<T>((done) => (request.onsuccess = () => done(request.result)));
+      const database = await result(indexedDB.open('field-repair'));
+      return (await result(database.transaction('entries').objectStore('entries').getAll())).join(
+        '\n',
+      );
+    });
+  }
+
   async tap(role: Role, name: Name) {
     await this.control(role, name).click();
   }

@@ -1,3 +1,5 @@
+import type { Scene } from '../../acceptance/checks.ts';
+import { addPhotos, openOrder, signIn, typeLine } from '../../acceptance/steps.ts';
 import type { Firm } from '../../support/firm.ts';
 import type { BrowserPhone } from './browser-phone.ts';
 
@@ -35,4 +37,27 @@ export async function sign(app: BrowserPhone) {
     }
     await mouse.up();
   }
+}
+
+/** Signs in, and opens the form of a new order that is in progress. */
+export async function openSettlement({ app, firm, technician }: Scene) {
+  const order = await firm.orderAt('in_progress', technician);
+  await signIn(app, technician);
+  await openOrder(app, order);
+  await app.tap('button', 'Settle');
+  return order;
+}
+
+/** One line of 120.00, paid in cash. */
+export async function fillBill(app: BrowserPhone, photos = 1) {
+  await typeLine(app, '检修', '1', '120');
+  await app.tap('radio', 'Cash');
+  await addPhotos(app, photos);
+}
+
+export async function signOut(app: BrowserPhone) {
+  await app.tap('tab', 'Profile');
+  await app.tap('button', 'Sign out');
+  await app.tap('button', 'Go off duty and sign out');
+  await app.seesControl('button', 'Sign in');
 }

@@ -138,7 +138,7 @@ export const tours: Record<string, (tour: Tour) => Promise<void>> = {
     await app.tap('button', 'Confirm');
     await app.tap('button', 'Submit');
     await app.sees('Job done');
-    await app.seesNo('pending sync');
+    await app.sees('All sent');
     await visit('orders-done');
     await app.tap('button', 'Receipt');
     await visit('receipt');

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button.tsx';
 import { Column, Row } from './layout.tsx';
-import { Text } from './text.tsx';
+import { Text, useLargeText } from './text.tsx';
 import { themedStyles } from './theme.tsx';
 import { size, space } from './tokens.ts';
 
@@ -32,19 +32,14 @@ interface TitleBarProps {
   leave?: 'back' | 'none' | (() => void);
   /** Stands in for the title's text. */
   children?: ReactNode;
-  start?: ReactNode;
+
   end?: ReactNode;
 }
 
-export function TitleBar({
-  title,
-  leave = 'back',
-  children,
-  start,
-  end,
-}: TitleBarProps): ReactElement {
+export function TitleBar({ title, leave = 'back', children, end }: TitleBarProps): ReactElement {
   const { t } = useLingui();
   const styles = useStyles();
+  const lines = useLargeText() ? 2 : 1;
   return (
     <Binding>
       <Row gap="xs" style={[styles.bar, leave === 'none' && styles.barOfTab]}>
@@ -54,13 +49,13 @@ export function TitleBar({
         {typeof leave === 'function' && (
           <IconButton icon="close" color="onBinding" label={t`Close`} onPress={leave} />
         )}
-        {start}
+
         {children ?? (
           <Text
             role="heading"
             variant={leave === 'none' ? 'title' : 'heading'}
             color="onBinding"
-            numberOfLines={2}
+            numberOfLines={lines}
             maxScale={1.4}
             grow
           >

@@ -83,7 +83,11 @@ export function Sheet({ title, onClose, holdOpen, footer, children }: SheetProps
             </Text>
             <IconButton icon="close" color="faded" label={t`Close`} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && (
@@ -109,6 +113,6 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
   },
   title: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
-  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  footer: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
 }));

@@ -72,8 +72,7 @@ export const size = {
   largeIcon: 40,
   target: 48,
   mainButton: 56,
-  quantityField: 56,
-  priceField: 96,
+
   textArea: 96,
   chart: 88,
   mapStrip: 132,

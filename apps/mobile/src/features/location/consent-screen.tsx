@@ -5,11 +5,11 @@ import { deviceOffers } from '../../platform/location-permission.ts';
 import { preferences } from '../../platform/preferences.ts';
 import { reportError } from '../../platform/report-error.ts';
 import { Button } from '../../ui/button.tsx';
-import { Docket, TearLine } from '../../ui/docket.tsx';
-import { Column } from '../../ui/layout.tsx';
+import { Docket } from '../../ui/docket.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Screen, TitleBar } from '../../ui/screen.tsx';
-import { Text } from '../../ui/text.tsx';
+
 import { useSession } from '../session/session.ts';
 import { askForLocation } from './ask-for-location.ts';
 
@@ -29,17 +29,15 @@ function ConsentScreen({ onDone }: { onDone: () => void }): ReactElement {
         </>
       }
     >
+      <EmptyState icon="pin" title={t`So that dispatch can send you the jobs nearby`} />
       <Docket>
-        <Column pad="lg">
-          <Text variant="heading">{t`So that dispatch can send you the jobs nearby`}</Text>
-        </Column>
-        <TearLine />
         <ListRow
-          icon="pin"
+          icon="clock"
           label={t`Your location is uploaded only while you are on duty. Going off duty stops it at once.`}
         />
-        <ListRow icon="route" label={t`Profile shows you everything that dispatch saw.`} />
         <ListRow icon="battery" label={t(batteryNote)} />
+        <ListRow icon="route" label={t`Profile shows you everything that dispatch saw.`} />
+
         {deviceOffers.backgroundLocation && (
           <ListRow
             icon="lock"

@@ -13,8 +13,13 @@ import { noticeWords } from './notice-words.ts';
 export function useNotices(session: Session): void {
   const pathname = usePathname();
   const path = useRef(pathname);
+  const toasted = useRef<string>(undefined);
   useEffect(() => {
     path.current = pathname;
+    if (pathname !== `/orders/${toasted.current}`) return;
+    // The order itself now says it.
+    toasted.current = undefined;
+    hideToast();
   }, [pathname]);
 
   useEffect(() => {
@@ -29,6 +34,7 @@ export function useNotices(session: Session): void {
       haptics.warning();
       if (orderId) markChanged(orderId, isNew ? null : { title, body });
       if (orderId && isOnScreen(orderId)) return;
+      toasted.current = orderId;
       showToast({
         tone: isNew ? 'carbon' : 'amber',
         icon: isNew ? 'bell' : 'alert',

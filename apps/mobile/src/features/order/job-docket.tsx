@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { showToast } from '../../ui/toast.tsx';
+import { Touchable } from '../../ui/touchable.tsx';
 import { EstimateLine, PendingSync, StatusStamp } from '../orders/order-marks.tsx';
 import { NavigateButton } from '../place/navigate-button.tsx';
 import { PlaceMap } from '../place/place-map.tsx';
@@ -17,35 +18,38 @@ import { useHeldOrder } from '../session/session.ts';
 import { copyAndSay } from '../words/copy.ts';
 import { useFormats } from '../words/formats.tsx';
 
-function Copyable({ text, label }: { text: string; label: string }): ReactElement {
+function Copyable(props: { text: string; label: string; onPress?: () => unknown }): ReactElement {
+  const { text, label, onPress } = props;
   return (
-    <Row>
-      <Text selectable grow>
-        {text}
-      </Text>
+    <Row spread>
+      {onPress ? (
+        <Touchable onPress={onPress} style={tappableText}>
+          <Text strong color="carbon">
+            {text}
+          </Text>
+        </Touchable>
+      ) : (
+        <Text selectable>{text}</Text>
+      )}
       <IconButton icon="copy" color="faded" label={label} onPress={() => copyAndSay(text)} />
     </Row>
   );
 }
 
-function CallButton({ phone }: { phone: string }): ReactElement | null {
-  const { t } = useLingui();
-  const digits = dialNumber(phone);
-  if (!digits) return null;
-  const onPress = async (): Promise<void> => {
-    if (await call(digits)) return;
-    showToast({ tone: 'red', icon: 'phone', message: t`This device cannot make calls` });
-  };
-  return (
-    <Button grow icon="phone" label={t`Call`} aria-label={t`Call ${digits}`} onPress={onPress} />
-  );
-}
+const tappableText = { flexShrink: 1, justifyContent: 'center' } as const;
 
 /** When, what, who and where, in the order that a technician asks. */
 export function JobDocket({ order }: { order: OrderView }): ReactElement {
   const { t } = useLingui();
   const { when } = useFormats();
   const first = useHeldOrder(order.follow_up_of ?? '');
+  const digits = dialNumber(order.customer_phone);
+  const dial = digits
+    ? async (): Promise<void> => {
+        if (await call(digits)) return;
+        showToast({ tone: 'red', icon: 'phone', message: t`This device cannot make calls` });
+      }
+    : undefined;
   return (
     <Docket>
       <Column pad="lg" gap="xs">
@@ -83,11 +87,12 @@ export function JobDocket({ order }: { order: OrderView }): ReactElement {
         <Text selectable variant="heading">
           {order.customer_name}
         </Text>
-        <Copyable text={order.customer_phone} label={t`Copy phone number`} />
-        <Column gap="sm">
+        <Copyable text={order.customer_phone} label={t`Copy phone number`} onPress={dial} />
+        <Column gap="md">
+          {' '}
           <Copyable text={order.address} label={t`Copy address`} />
           <Row wrap>
-            <CallButton phone={order.customer_phone} />
+            {dial && <Button grow icon="phone" label={t`Call`} onPress={dial} />}
             <NavigateButton destination={order} />
           </Row>
         </Column>

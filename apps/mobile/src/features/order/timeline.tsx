@@ -54,7 +54,7 @@ function Entry({
   const time = estimate && when(estimate);
   const kind = noteKindSchema.safeParse(payload.kind).data;
   const detail = joined(
-    time && t`Due ${time}`,
+    time && t`Due: ${time}`,
     kind && noteWords({ kind, text: textOf(payload.text) }),
     entry.type === 'cancel' ? order.cancel_reason : textOf(payload.reason),
     entry.type === 'follow_up' && textOf(payload.number),

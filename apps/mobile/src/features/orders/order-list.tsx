@@ -1,11 +1,13 @@
 import type { OrderView } from '@field-repair/client';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { space } from '../../ui/tokens.ts';
 import { OrderRow } from './order-row.tsx';
 
 type OrderListProps = Omit<FlashListProps<OrderView>, 'renderItem'> & {
-  ref?: Ref<FlashListRef<OrderView>>;
+  /** When it changes this is another list, shown from its top. */
+  listKey: string;
 };
 
 const renderItem = ({ item }: { item: OrderView }): ReactElement => <OrderRow order={item} />;
@@ -14,9 +16,20 @@ const keyExtractor = ({ id }: OrderView): string => id;
 const staysAtTop = { disabled: true };
 const content = { paddingBottom: space.xl };
 
-export function OrderList(props: OrderListProps): ReactElement {
+/** While covered it is left as it was, so that a tap on an order redraws no list behind it. */
+export function OrderList(props: OrderListProps): ReactElement | null {
+  const inFront = useIsFocused();
+  const list = useRef<ReactElement>(null);
+  if (inFront) list.current = <Rows {...props} />;
+  return list.current;
+}
+
+function Rows({ listKey, ...props }: OrderListProps): ReactElement {
+  const list = useRef<FlashListRef<OrderView>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   return (
     <FlashList
+      ref={list}
       renderItem={renderItem}
       keyExtractor={keyExtractor}
       maintainVisibleContentPosition={staysAtTop}

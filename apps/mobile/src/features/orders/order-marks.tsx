@@ -39,7 +39,7 @@ export function EstimateLine({ until }: { until: string }): ReactElement {
   const color = useByClock((now) => (now > Date.parse(until) ? 'red' : 'carbon'));
   return (
     <Text strong color={color}>
-      {joined(t`Due ${time}`, countdown)}
+      {joined(t`Due: ${time}`, countdown)}
     </Text>
   );
 }

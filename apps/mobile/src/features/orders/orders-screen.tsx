@@ -1,9 +1,8 @@
-import type { OrderView } from '@field-repair/client';
 import { byTab, HOUR_MS, type Tab } from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
-import type { FlashListRef } from '@shopify/flash-list';
+
 import { router } from 'expo-router';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '../../ui/banner.tsx';
@@ -108,9 +107,9 @@ export function OrdersScreen(): ReactElement {
   const hour = useByClock((now) => now - (now % HOUR_MS));
   const lists = useMemo(() => byTab(all, hour), [all, hour]);
   const tab = useOrdersTab((state) => state.tab);
-  const list = useRef<FlashListRef<OrderView>>(null);
+
   const { refreshing, refresh } = useRefresh();
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [tab]);
+
   useEffect(() => () => showTab('pending'), []);
 
   const names = {
@@ -146,7 +145,7 @@ export function OrdersScreen(): ReactElement {
   return (
     <Screen fixed inTabs header={header}>
       <OrderList
-        ref={list}
+        listKey={tab}
         data={lists[tab]}
         ListHeaderComponent={Banners}
         ListEmptyComponent={<NoOrders tab={tab} />}

@@ -58,6 +58,16 @@ export function PaymentCode({
             />
           }
         >
+          <Docket>
+            <Column center pad="md">
+              <Text variant="figure">{money(cents)}</Text>
+              <Text color="faded" center>
+                {company.name}
+              </Text>
+            </Column>
+            <TearLine />
+            <QrCode text={shown.code} label={t`${app} code`} />
+          </Docket>
           {codes.length > 1 && (
             <Choices
               label={t`Payment code`}
@@ -69,16 +79,6 @@ export function PaymentCode({
               onChange={setChosen}
             />
           )}
-          <Docket>
-            <Column center pad="md">
-              <Text variant="figure">{money(cents)}</Text>
-              <Text color="faded" center>
-                {company.name}
-              </Text>
-            </Column>
-            <TearLine />
-            <QrCode text={shown.code} label={t`${app} code`} />
-          </Docket>
         </Screen>
       </Themed>
     </Overlay>

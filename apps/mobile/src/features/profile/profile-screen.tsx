@@ -20,6 +20,8 @@ import { batteryNote } from '../location/consent-screen.tsx';
 import { useSession } from '../session/session.ts';
 import { SignOutButton } from './sign-out-button.tsx';
 
+const CHINESE_MOBILE = /^\+86(1\d\d)(\d{4})(\d{4})$/;
+
 const accessNames: Record<LocationAccess, MessageDescriptor> = {
   undetermined: msg`Not allowed yet`,
   denied: msg`Not allowed`,
@@ -68,7 +70,9 @@ export function ProfileScreen(): ReactElement {
       <Docket pad="lg" gap="xs">
         <Text variant="title">{technician.display_name}</Text>
         <Text>{company.name}</Text>
-        <Text color="faded">{technician.phone ?? technician.email}</Text>
+        <Text color="faded">
+          {technician.phone?.replace(CHINESE_MOBILE, '$1 $2 $3') ?? technician.email}
+        </Text>
       </Docket>
       <Section title={t`Duty today`}>
         <ShiftList />

@@ -36,6 +36,7 @@ const Results = memo(function Results({ typed }: { typed: string }): ReactElemen
   return (
     <OrderList
       data={found}
+      listKey={typed}
       ListEmptyComponent={older === 'searching' ? null : empty}
       ListFooterComponent={
         <Column pad="lg">

@@ -1,19 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { Tabs, useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
-import { Column } from '../../ui/layout.tsx';
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { pageLayout } from '../../ui/page.tsx';
 import { BottomTabs } from '../../ui/tabs.tsx';
-
-/** In a browser the tabs are only stacked, and those underneath would still take the keyboard. */
-function Page({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Column grow style={!useIsFocused() && covered}>
-      {children}
-    </Column>
-  );
-}
-
-const covered = { visibility: 'hidden' } as object;
 
 export function TabsLayout(): ReactElement {
   const { t } = useLingui();
@@ -25,7 +14,7 @@ export function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Page>{children}</Page>}
+      screenLayout={pageLayout}
       tabBar={({ state, navigation }) => (
         <BottomTabs<string>
           tabs={tabs}

@@ -4,6 +4,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { phone } from '../../platform/phone.ts';
+import { pageLayout, pagePresentation } from '../../ui/page.tsx';
 import { useColors } from '../../ui/theme.tsx';
 import { ToastHost } from '../../ui/toast.tsx';
 import { ConsentGate } from '../location/consent-screen.tsx';
@@ -30,7 +31,14 @@ export function WorkLayout(): ReactElement | null {
       <QueryClientProvider client={session.queryClient}>
         <FormatsProvider>
           <ConsentGate>
-            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+            <Stack
+              screenLayout={pageLayout}
+              screenOptions={{
+                headerShown: false,
+                presentation: pagePresentation,
+                contentStyle: { backgroundColor },
+              }}
+            />
             <Listeners session={session} />
           </ConsentGate>
         </FormatsProvider>

@@ -9,9 +9,9 @@ import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Docket, TearLine } from '../../ui/docket.tsx';
 import { Field, FieldError } from '../../ui/field.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { Logo } from '../../ui/logo.tsx';
-import { Screen, TitleBar } from '../../ui/screen.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Masthead } from '../../ui/masthead.tsx';
+import { Binding, Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { LanguageButton } from '../language/language-button.tsx';
 import { unsentWords } from '../words/failure-words.ts';
@@ -64,12 +64,12 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen
       header={
-        <TitleBar
-          title={t`Field Repair`}
-          leave="none"
-          start={<Logo />}
-          end={<LanguageButton color="onBinding" />}
-        />
+        <Binding>
+          <Row spread>
+            <Column />
+            <LanguageButton color="onBinding" />
+          </Row>
+        </Binding>
       }
       footer={
         <>
@@ -78,11 +78,12 @@ export function SignInScreen(): ReactElement {
         </>
       }
     >
+      <Masthead title={t`Field Repair`} line={t`Your jobs, from dispatch to receipt`} />
       {!tried && <EndedBanner />}
       <LinkedServer linked={String(link.server ?? '')} server={server} onChange={setServer} />
       <Docket>
         <Column pad="lg" gap="xs">
-          <Text role="heading" aria-level={2} variant="title">{t`Technician sign-in`}</Text>
+          <Text role="heading" aria-level={2} variant="heading">{t`Technician sign-in`}</Text>
           <Text color="faded">{t`Accounts are created on your company's website.`}</Text>
         </Column>
         <TearLine />

@@ -56,9 +56,12 @@ export function useSignIn(): SigningIn {
       const result = await phone.signIn(account, password, server);
       if (result.ok) return;
       setRefusal(result.code);
-      if (result.code !== 'locked_out' && result.code !== 'rate_limited') return;
+      // The fifth wrong password already says how long the lockout lasts.
+      if (result.code === 'not_saved' || result.code === 'unavailable' || !result.retry_after_ms)
+        return;
+
       setNow(Date.now());
-      setLock({ account, until: Date.now() + (result.retry_after_ms ?? 0) });
+      setLock({ account, until: Date.now() + result.retry_after_ms });
     },
   };
 }

@@ -108,7 +108,7 @@ export function TodayScreen(): ReactElement {
         />
       )}
       <Bills title={t`Waiting to be sent`} orders={waiting} />
-      {day.completed_count + day.collected_later.length + unsentCash > 0 && (
+      {(unsentCash > 0 || Object.values(day.collected_cents).some(Boolean)) && (
         <MoneyTaken day={day} unsentCash={unsentCash} />
       )}
       <MonthChart orders={confirmed} chosen={date} />
