@@ -8,6 +8,16 @@ export default defineConfig({
       { test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'], ...patience } },
       { test: { name: 'desk', include: ['apps/desk/src/**/*.test.ts'], ...patience } },
       { test: { name: 'simulation', include: ['tests/simulation/**/*.test.ts'], ...patience } },
+      {
+        test: {
+          name: 'operations',
+          include: ['tests/operations/**/*.test.ts'],
+          globalSetup: 'tests/operations/support/services.ts',
+          ...patience,
+          // Each starts whole processes.
+          testTimeout: 120_000,
+        },
+      },
       'apps/server/vitest.*.config.ts',
     ],
   },

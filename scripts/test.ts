@@ -14,10 +14,12 @@ const projects = [
 /** The longest come first, so that the short ones fill in around them. */
 const checks: Task[] = [
   { name: 'browser', command: 'playwright test' },
-  { name: 'server', command: 'vitest run --project "!simulation"' },
+  { name: 'server', command: 'vitest run --project packages --project desk --project "server-*"' },
+  { name: 'operations', command: 'vitest run --project operations' },
   { name: 'native', command: 'jest -c tests/native/jest.config.js' },
   { name: 'simulation', command: 'vitest run --project simulation' },
   { name: 'bundles', command: 'tsx scripts/build-phones.ts' },
+  { name: 'package', command: 'tsx tests/operations/check-package.ts' },
   { name: 'lint', command: 'eslint --max-warnings 0 .' },
   { name: 'types', command: projects.map((project) => `tsc -p ${project}`).join(' && ') },
   { name: 'format', command: 'prettier --check .' },

@@ -18,6 +18,9 @@ const COMMAND = process.env.USE_BUILD
   ? [join(ROOT, 'bin/field-repair.js')]
   : ['--import', 'tsx', join(ROOT, 'apps/server/src/cli/main.ts')];
 
+/** The checkout's own program, unless a test names an installed one. */
+const CHECKOUT = { args: COMMAND, cwd: ROOT };
+
 export type Settings = Record<string, string>;
 
 export interface ServerProcess {
@@ -35,17 +38,23 @@ export interface ServerProcess {
   stop(): Promise<void>;
 }
 
-export async function runCommand(settings: Settings, ...args: string[]) {
-  const options = { cwd: ROOT, env: { ...process.env, ...settings } };
-  return (await promisify(execFile)(process.execPath, [...COMMAND, ...args], options)).stdout;
+async function run(program: typeof CHECKOUT, settings: Settings, args: string[]) {
+  const options = { cwd: program.cwd, env: { ...process.env, ...settings } };
+  return (await promisify(execFile)(process.execPath, [...program.args, ...args], options)).stdout;
 }
 
+export const runCommand = (settings: Settings, ...args: string[]) => run(CHECKOUT, settings, args);
+
 /** The real program on a free loopback port. */
-export async function startServer(given: Settings = {}, command = 'serve'): Promise<ServerProcess> {
+export async function startServer(
+  given: Settings = {},
+  command = 'serve',
+  program = CHECKOUT,
+): Promise<ServerProcess> {
   const DATA_DIR = given.DATA_DIR ?? mkdtempSync(join(tmpdir(), 'field-repair-'));
   const settings = { HOST: '127.0.0.1', PORT: '0', ...given, DATA_DIR };
-  const child = spawn(process.execPath, [...COMMAND, command], {
-    cwd: ROOT,
+  const child = spawn(process.execPath, [...program.args, command], {
+    cwd: program.cwd,
     env: { ...process.env, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -72,7 +81,7 @@ export async function startServer(given: Settings = {}, command = 'serve'): Prom
     pid: child.pid!,
     settings: { ...settings, PORT: new URL(url).port },
     output: () => output,
-    run: (...args) => runCommand(settings, ...args),
+    run: (...args) => run(program, settings, args),
     kill,
     async stop() {
       await kill();

@@ -15,9 +15,10 @@ import {
 
 const NO_DATA = 'There is no company here. Use the DATA_DIR or DATABASE_URL that `serve` uses.';
 
-const count = (number: number): string => number.toLocaleString('en');
+const count = (number: number, noun: string): string =>
+  `${number.toLocaleString('en')} ${noun}${number === 1 ? '' : 's'}`;
 const amounts = ({ rows, photos }: { rows: number; photos: number }): string =>
-  `${count(rows)} rows and ${count(photos)} photos`;
+  `${count(rows, 'row')} and ${count(photos, 'photo')}`;
 
 /** On standard error: the first line, and then one now and again. */
 function progress(): (line: string) => void {
@@ -52,7 +53,7 @@ export function addBackupCommands(program: Command): void {
       console.log(`Backed up ${amounts(tally)} to ${file}.`);
       if (tally.missingPhotos === 0) return;
       throw new Error(
-        `The backup lacks ${count(tally.missingPhotos)} photos that are not in the photo store. ` +
+        `The backup lacks ${count(tally.missingPhotos, 'photo')}, missing from the photo store. ` +
           'Use the DATA_DIR or S3 settings that `serve` uses.',
       );
     });

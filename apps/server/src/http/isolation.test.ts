@@ -11,6 +11,7 @@ const MARK = 'private-to-wang';
 const UNGUARDED = [
   'GET /console/live',
   'GET /healthz',
+  'GET /readyz',
   'GET /live',
   'POST /auth/refresh',
   'POST /auth/sign-in',
