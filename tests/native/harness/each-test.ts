@@ -6,3 +6,6 @@ setGlobals({ fetch: fetchFromHere, Headers, Response, AbortController, AbortSign
 
 // Expo installs these lazily, from a module registry that the first relaunch throws away.
 setGlobals({ URL, URLSearchParams, TextDecoder, structuredClone });
+
+// React takes a stack trace for each element that it makes, and jest asks for 100 frames of each.
+Error.stackTraceLimit = 10;

@@ -6,17 +6,17 @@ export const { outside } = globalThis as Untyped;
 export const pause = (ms: number) => new Promise((resolve) => outside.setTimeout(resolve, ms));
 
 const PATIENCE_MS = 30_000;
-const POLL_MS = 15;
 
 /** Retries until `check` stops throwing, in real time whatever the phone's clock does. */
 export async function eventually<T>(check: () => T | Promise<T>): Promise<T> {
   const giveUpAt = process.uptime() * 1000 + PATIENCE_MS;
-  for (;;) {
+  // Ever less often, since a query walks the whole screen.
+  for (let gap = 10; ; gap = Math.min(gap * 1.5, 200)) {
     try {
       return await check();
     } catch (error) {
       if (process.uptime() * 1000 > giveUpAt) throw error;
-      await pause(POLL_MS);
+      await pause(gap);
     }
   }
 }

@@ -15,7 +15,8 @@ async function isInstalled(scheme: string | null): Promise<boolean> {
 }
 
 export async function installedMapsApps(): Promise<MapsApp[]> {
-  const offered = (await loadLinks()).mapsApps[platform];
+  // A page that is offline and not installed cannot fetch them, nor open a maps site.
+  const offered = (await loadLinks().catch(() => null))?.mapsApps[platform] ?? [];
   const installed = await Promise.all(offered.map(({ scheme }) => isInstalled(scheme)));
   return offered.filter((_entry, index) => installed[index]).map(({ app }) => app);
 }
