@@ -48,6 +48,7 @@ it('limits calls with no good token by address, and never a signed-in phone ther
   expect(await allowed((n) => firm.anyone.call('GET /me', undefined, headers(n)))).toBe(6000);
   expect((await firm.anyone.call('POST /auth/refresh', firm.wang.tokens)).status).toBe(429);
   await firm.wang.ok('GET /me');
+  expect((await server.app.inject('/healthz')).statusCode).toBe(200);
   const elsewhere = await server.app.inject({ url: '/api/v1/me', remoteAddress: '10.9.9.9' });
   expect(elsewhere.statusCode).toBe(401);
 });

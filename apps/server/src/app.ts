@@ -58,7 +58,12 @@ function apiOn(app: FastifyInstance, access: Access, { clock }: Context): Api {
   const keys = perMinute(clock, serverLimits.keyRequestsPerMinute);
   return {
     app,
-    operations: routesFor(app, { prefix: '', tag: 'Operations', strangers }),
+    operations: routesFor(app, {
+      prefix: '',
+      tag: 'Operations',
+      // Counted apart, or a flood through the proxy would make its health checks fail.
+      strangers: perMinute(clock, serverLimits.addressRequestsPerMinute),
+    }),
     anyone: routesFor(app, { prefix: API_PATH, tag: 'Sign-in and sockets', strangers }),
     technician: routesFor(app, {
       prefix: API_PATH,

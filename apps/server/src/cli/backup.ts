@@ -49,7 +49,13 @@ export function addBackupCommands(program: Command): void {
     await withStore(backup, async (context) => {
       if ((await listCompanies(context.database.db)).length === 0) throw new Error(NO_DATA);
       const show = progress();
-      const tally = await backUp(context, file, (sofar) => show(`Backing up: ${amounts(sofar)}`));
+      // Ending by an error, and not by the signal, removes the half-written file.
+      let isStopped = false;
+      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => (isStopped = true));
+      const tally = await backUp(context, file, (soFar) => {
+        if (isStopped) throw new Error('Stopped. No backup was written.');
+        show(`Backing up: ${amounts(soFar)}`);
+      });
       console.log(`Backed up ${amounts(tally)} to ${file}.`);
       if (tally.missingPhotos === 0) return;
       throw new Error(
