@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@field-repair/core';
 import { setDuty, signIn, submitSignIn } from '../../acceptance/steps.ts';
-import { signOut } from './door-steps.ts';
+import { signOut } from './phone-steps.ts';
 import { expect, test } from './fixtures.ts';
 
 test('the fifth wrong password starts a countdown, which ends by itself', async ({

@@ -3,7 +3,7 @@ import { formatMoney } from '@field-repair/core';
 import sharp from 'sharp';
 import { encode } from 'uqr';
 import { accept, addPhotos, openOrder, signIn, stored, typeLine } from '../../acceptance/steps.ts';
-import { fillBill, openSettlement, PAYMENT_CODES, setUpFirm, sign } from './door-steps.ts';
+import { fillBill, openSettlement, PAYMENT_CODES, setUpFirm, sign } from './phone-steps.ts';
 import { expect, test as base } from './fixtures.ts';
 
 const test = base.extend({

@@ -11,7 +11,7 @@ import {
   typeLine,
 } from '../../acceptance/steps.ts';
 import type { BrowserPhone } from './browser-phone.ts';
-import { fillBill, openSettlement, signOut } from './door-steps.ts';
+import { fillBill, openSettlement, signOut } from './phone-steps.ts';
 import { expect, test } from './fixtures.ts';
 
 const SERVER = /\/api\/|\/healthz/;

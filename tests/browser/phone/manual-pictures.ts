@@ -12,7 +12,7 @@ import { screenshotDesk } from '../desk/screenshot.ts';
 import { PHONE } from '../support/devices.ts';
 import { BrowserPhone } from './browser-phone.ts';
 import { ChinesePhone } from './chinese-phone.ts';
-import { sign } from './door-steps.ts';
+import { sign } from './phone-steps.ts';
 
 const FOLDER = join(ROOT, 'docs/screenshots');
 const SCREEN = { width: 390, height: 800 };
@@ -99,7 +99,7 @@ async function play(app: BrowserPhone, demo: Demo) {
   await app.tap('button', 'Back');
 
   await app.tap('button', 'Search');
-  await app.type('Search orders', customers.zhou.customer_name);
+  await app.type('Search orders', customers.wu.customer_name);
   await take('search');
   await app.tap('button', 'Back');
   await app.tap('tab', 'Today');

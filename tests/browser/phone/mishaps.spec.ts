@@ -8,7 +8,7 @@ import {
   stored,
   typeLine,
 } from '../../acceptance/steps.ts';
-import { fillBill, openSettlement } from './door-steps.ts';
+import { breakDrawing, fillBill, openSettlement } from './phone-steps.ts';
 import { expect, MAP_LIBRARY, test } from './fixtures.ts';
 
 test('a double tap does one thing', async ({ scene, app, firm, technician }) => {
@@ -72,13 +72,7 @@ test('after a crash the recovery screen restarts the app, and the draft is whole
   await fillBill(app, 2);
   await app.type('Notes', '等配件');
   await app.eventually(async () => expect(await app.storedText()).toContain('等配件'));
-  await page.evaluate(() => {
-    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
-      get() {
-        throw new Error('A fault in drawing');
-      },
-    });
-  });
+  await breakDrawing(app);
   await app.tap('button', 'One more');
   await app.sees('The app ran into a problem');
   await Promise.all([page.waitForEvent('load'), app.tap('button', 'Restart the app')]);

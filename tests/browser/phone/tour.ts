@@ -2,7 +2,7 @@ import { HOUR_MS } from '@field-repair/core';
 import { addPhotos, openOrder, setDuty, submitSignIn, typeLine } from '../../acceptance/steps.ts';
 import type { Firm, Hired } from '../../support/firm.ts';
 import type { BrowserPhone } from './browser-phone.ts';
-import { setUpFirm, sign } from './door-steps.ts';
+import { breakDrawing, setUpFirm, sign } from './phone-steps.ts';
 
 /** The longest that a firm would plausibly enter. */
 const LONG = {
@@ -106,7 +106,7 @@ export const tours: Record<string, (tour: Tour) => Promise<void>> = {
     await app.tap('button', 'Back');
     await app.tap('tab', 'Profile');
     await app.tap('button', 'What dispatch saw');
-    await app.seesNo('Dispatch has no position of yours today');
+    await app.sees('When sharing was on');
     await visit('trail');
   },
 
@@ -121,6 +121,7 @@ export const tours: Record<string, (tour: Tour) => Promise<void>> = {
     await visit('price-list');
     await app.tap('button', /^上门费/);
     await typeLine(app, '大金中央空调室内机排水泵总成（原厂，含浮子开关）', '1.5', '12800');
+    await visit('settlement-line');
     await addPhotos(app, 2);
     await app.tap('button', 'Submit');
     await app.sees('Choose a payment method');
@@ -150,6 +151,10 @@ export const tours: Record<string, (tour: Tour) => Promise<void>> = {
     await visit('order-settled');
     await app.tap('button', 'Mark as collected');
     await visit('collect');
+    await breakDrawing(app);
+    await app.tap('button', 'Close');
+    await app.sees('The app ran into a problem');
+    await visit('crash');
   },
 
   async 'a bad day'(tour) {
@@ -159,11 +164,9 @@ export const tours: Record<string, (tour: Tour) => Promise<void>> = {
     await app.blockSocket();
     await start(tour);
     await openOrder(app, order);
-    await app.setOnline(false);
     await app.tap('button', 'Settle');
     await typeLine(app, '检修', '1', '120');
     await app.tap('radio', 'Cash');
-    await app.setOnline(true);
     await addPhotos(app, 1);
     await app.setOnline(false);
     await app.tap('button', 'Submit');

@@ -13,7 +13,7 @@ import Database from 'better-sqlite3';
 import { SQLITE_FILE } from '../../../apps/server/src/db/open.ts';
 import { accept, openOrder, setDuty, signIn, stored } from '../../acceptance/steps.ts';
 import type { ServerProcess } from '../../support/server-process.ts';
-import { fillBill } from './door-steps.ts';
+import { fillBill } from './phone-steps.ts';
 import { expect, test } from './fixtures.ts';
 
 const ZONE = 'Asia/Shanghai';

@@ -15,10 +15,20 @@ interface TileProps extends Omit<TouchableProps, 'children'> {
   chosen?: boolean;
   /** Two to a row; otherwise as wide as its words. */
   half?: boolean;
+  /** It adds something each time, and is not one of a set. */
+  adds?: boolean;
 }
 
 /** One option among a few. */
-export function Tile({ label, detail, icon, chosen, half, ...rest }: TileProps): ReactElement {
+export function Tile({
+  label,
+  detail,
+  icon,
+  chosen,
+  half,
+  adds,
+  ...rest
+}: TileProps): ReactElement {
   const styles = useStyles();
   const stacked = useLargeText();
   return (
@@ -27,7 +37,12 @@ export function Tile({ label, detail, icon, chosen, half, ...rest }: TileProps):
       aria-checked={chosen}
       aria-label={detail ? `${label}, ${detail}` : label}
       {...rest}
-      style={[styles.tile, half && (stacked ? styles.whole : styles.half), chosen && styles.chosen]}
+      style={[
+        styles.tile,
+        half && (stacked ? styles.whole : styles.half),
+        chosen && styles.chosen,
+        adds && styles.adds,
+      ]}
     >
       {icon && <Icon name={icon} color={chosen ? 'carbon' : 'faded'} />}
       <Column style={styles.words}>
@@ -40,7 +55,7 @@ export function Tile({ label, detail, icon, chosen, half, ...rest }: TileProps):
           </Text>
         ) : null}
       </Column>
-      {chosen && <Icon name="check" color="carbon" size="smallIcon" />}
+      {(chosen || adds) && <Icon name={adds ? 'plus' : 'check'} color="carbon" size="smallIcon" />}
     </Touchable>
   );
 }
@@ -109,6 +124,7 @@ const useStyles = themedStyles((colors) => ({
   half: { flexGrow: 1, flexBasis: '40%' },
   whole: { width: '100%' },
   chosen: { borderColor: colors.carbon, backgroundColor: colors.carbonWash },
+  adds: { borderColor: colors.carbon, borderStyle: 'dashed', backgroundColor: 'transparent' },
   words: { flexGrow: 1, flexShrink: 1 },
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   box: {

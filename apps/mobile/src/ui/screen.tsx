@@ -119,7 +119,7 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.board },
   binding: { backgroundColor: colors.binding },
   bar: { minHeight: size.mainButton, paddingHorizontal: space.xs },
-  barOfTab: { paddingLeft: space.lg, paddingVertical: space.sm },
+  barOfTab: { minHeight: size.target + space.lg, paddingLeft: space.lg },
   content: { flexGrow: 1, gap: space.md, padding: space.md },
   footer: {
     paddingHorizontal: space.md,

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -28,6 +29,8 @@ interface OverlayProps {
 
 /** Covers the app while it is mounted. Android's back button and Escape close it. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactElement {
+  // A field underneath would keep its keyboard up, over the overlay.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent

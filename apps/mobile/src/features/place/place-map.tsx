@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { loadGazetteer } from '../../platform/gazetteer.ts';
+import { Rule } from '../../ui/docket.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { size } from '../../ui/tokens.ts';
@@ -38,11 +39,14 @@ function Caption({ pin }: { pin: Pin }): ReactElement | null {
   );
   if (!words) return null;
   return (
-    <Column pad="sm">
-      <Text variant="small" color="faded" center>
-        {words}
-      </Text>
-    </Column>
+    <>
+      <Rule />
+      <Column pad="sm">
+        <Text variant="small" color="faded" center>
+          {words}
+        </Text>
+      </Column>
+    </>
   );
 }
 
@@ -52,6 +56,7 @@ export function PlaceMap({ order }: { order: Order }): ReactElement | null {
   if (!pin) return null;
   return (
     <>
+      <Rule />
       <ThemedMap pin={pin} label={t`Map of the customer's address`} height={size.mapStrip} />
       <Caption pin={pin} />
     </>

@@ -41,8 +41,10 @@ function Form({ order }: { order: OrderView }): ReactElement {
   const format = useMoneyFormat();
   const scroll = useRef<ScrollView>(null);
   const parts = useRef<Partial<Record<Part, View | null>>>({});
-  const [busy, setBusy] = useState(false);
+  const [phase, setPhase] = useState<'editing' | 'submitting' | 'leaving'>('editing');
+  const busy = phase !== 'editing';
   const { form, failure } = useSettlementForm(order.id, () => {
+    setPhase('leaving');
     showTab('done', order.id);
     router.dismissTo('/');
   });
@@ -50,10 +52,10 @@ function Form({ order }: { order: OrderView }): ReactElement {
   async function submit(): Promise<void> {
     // Leaving the field commits what the keyboard was still composing.
     Keyboard.dismiss();
-    setBusy(true);
+    setPhase('submitting');
     await intakeOf(order.id).idle;
     await form.handleSubmit();
-    setBusy(false);
+    setPhase((now) => (now === 'leaving' ? now : 'editing'));
     const [wrong] = Object.keys(problemsOf(form.state.values, format)) as Part[];
     if (!wrong) return;
     haptics.warning();

@@ -27,6 +27,7 @@ function Tiles({
         <Tile
           key={item.id}
           half
+          adds
           label={item.desc}
           detail={money(item.unit_price_cents)}
           onPress={() => onPick(item)}

@@ -2,6 +2,7 @@ import { limits, SIGNATURE_BOX } from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
 import { useRef, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { View, type GestureResponderEvent, type ViewStyle } from 'react-native';
+import { Text } from '../../ui/text.tsx';
 import { themedStyles } from '../../ui/theme.tsx';
 import { radius, size } from '../../ui/tokens.ts';
 import { SignatureInk } from './signature-ink.tsx';
@@ -54,7 +55,9 @@ export function SignaturePad({ strokes, onChange }: SignaturePadProps): ReactEle
         );
       }}
     >
-      <View style={styles.baseline} />
+      <View style={styles.baseline}>
+        {strokes.length === 0 && <Text aria-hidden color="faded" center>{t`Sign here`}</Text>}
+      </View>
       <SignatureInk signature={{ strokes }} />
     </View>
   );
@@ -69,8 +72,8 @@ const useStyles = themedStyles((colors) => ({
     left: '8%',
     right: '8%',
     bottom: '20%',
-    height: size.outline,
-    backgroundColor: colors.rule,
+    borderBottomWidth: size.outline,
+    borderBottomColor: colors.rule,
     pointerEvents: 'none',
   },
 }));

@@ -63,7 +63,7 @@ export function AttentionCard({ entry }: { entry: Attention }): ReactElement {
         ) : null}
       </Column>
       <TearLine />
-      <Column pad="lg" gap="sm">
+      <Column pad="lg" gap="md">
         {entry.steps.length > 0 && (
           <Text variant="small" strong color="faded">{t`Not applied`}</Text>
         )}

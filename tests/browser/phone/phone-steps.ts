@@ -61,3 +61,14 @@ export async function signOut(app: BrowserPhone) {
   await app.tap('button', 'Go off duty and sign out');
   await app.seesControl('button', 'Sign in');
 }
+
+/** From now on, a screen that draws an amount of money crashes. */
+export function breakDrawing(app: BrowserPhone) {
+  return app.page.evaluate(() => {
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get() {
+        throw new Error('A fault in drawing');
+      },
+    });
+  });
+}
