@@ -113,7 +113,7 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
       select order_id from order_search where string_to_array(grams, ' ') @> ${grams}::text[]
     ) select order_id from found limit ${limit}`,
     storePings: postgresPingWriter(db),
-    pingWriters: 2,
+    pingWriters: 3,
     changes,
     async close() {
       await changes.close();

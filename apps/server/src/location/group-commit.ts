@@ -6,7 +6,9 @@ import { Outage } from '../refusal.ts';
 
 /** These bound how long one commit can hold up the rest. */
 const GROUP_BATCHES = 128;
-const GROUP_PINGS = 2000;
+const GROUP_PINGS = 800;
+/** A commit costs as much as a dozen requests, so fewer than this wait for one under way to end. */
+const WORTH_A_WRITER = 16;
 
 interface Waiting extends PingBatch {
   resolve: (outcome: PingOutcome) => void;
@@ -26,7 +28,10 @@ export function createGroupCommit({
 
   function nextGroup(): Waiting[] {
     // Sharing the queue between the writers lets the database work while the next requests are read.
-    const share = Math.min(GROUP_BATCHES, Math.ceil(waiting.length / database.pingWriters) + 8);
+    const share = Math.min(
+      GROUP_BATCHES,
+      Math.ceil(waiting.length / database.pingWriters) + WORTH_A_WRITER,
+    );
     const group = new Map<string, Waiting>();
     let pings = 0;
     waiting = waiting.filter((batch) => {
@@ -59,7 +64,8 @@ export function createGroupCommit({
   }
 
   function startWriter(): void {
-    if (waiting.length === 0 || writers >= database.pingWriters) return;
+    const enough = writers === 0 ? 1 : WORTH_A_WRITER;
+    if (waiting.length < enough || writers >= database.pingWriters) return;
     writers += 1;
     // By the end of this turn of the event loop, every request that was ready has joined the queue.
     setImmediate(() => {
@@ -75,6 +81,6 @@ export function createGroupCommit({
   return ({ technician_id, pings }) =>
     new Promise((resolve, reject) => {
       waiting.push({ technician_id, pings, resolve, reject });
-      if (waiting.length === 1) startWriter();
+      if (waiting.length === 1 || waiting.length === WORTH_A_WRITER) startWriter();
     });
 }

@@ -32,6 +32,10 @@ export function ordersOf(
   return db.selectFrom('work_order').select(orderColumns).where(inScope(scope));
 }
 
+export function orderFrom({ document }: { document: string }): Order {
+  return JSON.parse(document) as Order;
+}
+
 const selectOrder = prepared((db, wanted: OrderScope & { id: string }) =>
   db
     .selectFrom('work_order')
@@ -48,8 +52,8 @@ export async function findOrder(
 ): Promise<StoredOrder | undefined> {
   const [row] = await selectOrder(db, { company_id, technician_id, id }, rowLock);
   if (!row) return undefined;
-  const { document, assigned_version, last_step_at } = row;
-  return { order: JSON.parse(document) as Order, marks: { assigned_version, last_step_at } };
+  const { assigned_version, last_step_at } = row;
+  return { order: orderFrom(row), marks: { assigned_version, last_step_at } };
 }
 
 export function lockOrder(tx: Tx, scope: OrderScope, id: string): Promise<StoredOrder | undefined> {

@@ -2,6 +2,7 @@ import { searchTerms, toIso, type Order } from '@field-repair/core';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Engine } from '../db/database.ts';
 import { gramsOf } from './order-row.ts';
+import { orderFrom } from './queries.ts';
 
 export type Filter = Expression<SqlBool>;
 
@@ -31,7 +32,7 @@ export async function newestOrders(
     .orderBy('number', 'desc');
   async function page(...where: Filter[]): Promise<Order[]> {
     const rows = await newest.select('document').where(allOf(where)).limit(limit).execute();
-    return rows.map(({ document }) => JSON.parse(document) as Order);
+    return rows.map(orderFrom);
   }
 
   const terms = searchTerms(text);

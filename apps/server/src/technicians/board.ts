@@ -3,19 +3,29 @@ import type { Board, BoardEntry } from '@field-repair/core/console';
 import type { CompanyScope } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { positionsOf } from '../location/queries.ts';
-import { IS_OPEN, ordersOf } from '../orders/queries.ts';
+import { inScope, IS_OPEN, orderFrom } from '../orders/queries.ts';
 import { listTechnicians } from './queries.ts';
+
+/** Earliest appointment first. */
+async function heldOrders(db: Db, scope: CompanyScope): Promise<Order[]> {
+  const rows = await db
+    .selectFrom('work_order')
+    .select('document')
+    .where(inScope(scope))
+    .where(IS_OPEN)
+    .where('status', 'in', ['assigned', 'accepted', 'in_progress'])
+    // In any other order, SQLite passes over the index of open orders and reads them all.
+    .orderBy('created_at')
+    .execute();
+  const keyOf = (order: Order): string => order.appointment_at + order.number;
+  return rows.map(orderFrom).sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+}
 
 export async function loadBoard(db: Db, scope: CompanyScope): Promise<Board> {
   const [technicians, positions, orders] = await Promise.all([
     listTechnicians(db, scope),
     positionsOf(db, scope),
-    ordersOf(db, scope)
-      .where(IS_OPEN)
-      .where('status', 'in', ['assigned', 'accepted', 'in_progress'])
-      .orderBy('appointment_at')
-      .orderBy('number')
-      .execute(),
+    heldOrders(db, scope),
   ]);
   const positionOf = new Map(positions.map(({ technician_id, ...fix }) => [technician_id, fix]));
   const held = new Map<string | null, Order[]>(technicians.map(({ id }) => [id, []]));
