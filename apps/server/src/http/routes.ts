@@ -81,10 +81,15 @@ export function bearerOf({ headers }: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 }
 
-function send(reply: FastifyReply, status: number, result: unknown): FastifyReply {
+/** What the handler returns. Returning `reply` itself would have each request watch for its own end. */
+function payloadOf(reply: FastifyReply, status: number, result: unknown): unknown {
   if (result instanceof Refusal) return sendRefusal(reply, result);
-  if (!(result instanceof Content)) return reply.code(status).send(result);
-  return reply.code(result.status).headers(result.headers).send(result.body);
+  if (!(result instanceof Content)) {
+    reply.code(status);
+    return result;
+  }
+  reply.code(result.status).headers(result.headers);
+  return result.body;
 }
 
 export function routesFor<Caller>(
@@ -132,7 +137,8 @@ export function routesFor<Caller>(
         const actionId = route.action && request.headers[KEY_HEADER];
         const call = { caller, params, query, body, actionId, request };
         if (method === 'GET') reply.header('cache-control', 'no-store');
-        return send(reply, status, await route.handle(call as Parameters<typeof route.handle>[0]));
+        const result = await route.handle(call as Parameters<typeof route.handle>[0]);
+        return payloadOf(reply, status, result);
       },
     });
   };
