@@ -14,6 +14,7 @@ export default defineConfig({
           include: ['tests/operations/**/*.test.ts'],
           globalSetup: 'tests/operations/support/services.ts',
           ...patience,
+          isolate: false,
           // Each starts whole processes.
           testTimeout: 120_000,
         },

@@ -15,7 +15,7 @@ const projects = [
 const checks: Task[] = [
   { name: 'browser', command: 'playwright test' },
   { name: 'server', command: 'vitest run --project packages --project desk --project "server-*"' },
-  { name: 'operations', command: 'vitest run --project operations' },
+  { name: 'operations', command: 'vitest run --project operations --maxWorkers 3' },
   { name: 'native', command: 'jest -c tests/native/jest.config.js' },
   { name: 'simulation', command: 'vitest run --project simulation' },
   { name: 'bundles', command: 'tsx scripts/build-phones.ts' },

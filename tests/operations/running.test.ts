@@ -14,6 +14,7 @@ import { eventually, signedInSocket } from './support/socket.ts';
 import {
   emptyStore,
   ONE_MACHINE,
+  openStore,
   serverHere,
   serverProcess,
   SHARED,
@@ -28,9 +29,14 @@ it.each([
   [{ S3_BUCKET: 's3://photos' }, 'S3_BUCKET: must be the bare name'],
   [{ TRUST_PROXY: 'true' }, "TRUST_PROXY: must list the proxy's addresses"],
   [{ TRUST_PROXY: '0.0.0.0/0' }, "TRUST_PROXY: must list the proxy's addresses"],
+  [{ DATABASE_URL: 'postgres://firm:pass#word@db/firm' }, 'write # as %23'],
   [{ METRICS_TOKEN: 'short' }, 'METRICS_TOKEN: must be at least 16'],
 ])('names the fault in %o', (settings, message) => {
   expect(() => readSettings(settings)).toThrow(message);
+});
+
+it('names DATA_DIR when it cannot be used', async () => {
+  await expect(openStore({ DATA_DIR: import.meta.filename })).rejects.toThrow('DATA_DIR: must be');
 });
 
 it('does not start on a bucket that it cannot read, and says why without the secret', async () => {

@@ -36,6 +36,11 @@ export const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(?:ql)?:\/\//, 'must start with postgres://')
+    // A URL for a Unix socket has no host.
+    .refine(
+      (url) => URL.canParse(url.replace('@/', '@host/')),
+      'is not a valid URL; in a password, write # as %23, / as %2F and ? as %3F',
+    )
     .optional()
     .describe('PostgreSQL, in place of the embedded database'),
   S3_ENDPOINT: webAddress.optional().describe('an S3-compatible service, to keep the photos'),

@@ -21,6 +21,11 @@ export const randomIds: Ids = {
   secret: () => randomBytes(32).toString('base64url'),
 };
 
+function blameDataDir(error: NodeJS.ErrnoException): never {
+  if (!error.path) throw error;
+  throw new Error(`DATA_DIR: must be a folder that this user can write to (${error.message})`);
+}
+
 /** The real world, with its database migrated. The caller closes `database`. */
 export async function openContext(settings: Settings): Promise<Context> {
   return {
@@ -32,6 +37,6 @@ export async function openContext(settings: Settings): Promise<Context> {
     photos: settings.S3_BUCKET
       ? s3PhotoStore(settings)
       : folderPhotoStore(join(settings.DATA_DIR, 'photos')),
-    database: await openDatabase(settings, randomIds),
+    database: await openDatabase(settings, randomIds).catch(blameDataDir),
   };
 }
