@@ -11,8 +11,8 @@ const MARK = 'private-to-wang';
 const UNGUARDED = [
   'GET /console/live',
   'GET /healthz',
-  'GET /readyz',
   'GET /live',
+  'GET /readyz',
   'POST /auth/refresh',
   'POST /auth/sign-in',
   'POST /auth/sign-out',
