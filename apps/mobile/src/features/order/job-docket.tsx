@@ -89,7 +89,6 @@ export function JobDocket({ order }: { order: OrderView }): ReactElement {
         </Text>
         <Copyable text={order.customer_phone} label={t`Copy phone number`} onPress={dial} />
         <Column gap="md">
-          {' '}
           <Copyable text={order.address} label={t`Copy address`} />
           <Row wrap>
             {dial && <Button grow icon="phone" label={t`Call`} onPress={dial} />}
