@@ -9,7 +9,8 @@ export async function listen(context: Context, extra: Subject[] = []): Promise<s
   const { buildApp } = await import('../app.ts');
   const app = await buildApp(context, extra);
   try {
-    await app.listen({ host: HOST, port: PORT });
+    // After an outage a whole fleet dials at once, and Node's own queue holds 511.
+    await app.listen({ host: HOST, port: PORT, backlog: 16_384 });
   } catch (error) {
     await shutDown(app, context);
     const { code, syscall } = error as NodeJS.ErrnoException;
