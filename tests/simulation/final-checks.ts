@@ -96,7 +96,7 @@ function isTrueReason({ reason }: Attention, tap: Tap, events: OrderEvent[]) {
   const unseen = events.filter(({ version }) => version > tap.order!.confirmed_version);
   const any = (...types: string[]) => unseen.some(({ type }) => types.includes(type));
   if (reason === 'cancelled') return any('cancel');
-  if (reason === 'reassigned') return any('assign', 'settle');
+  if (reason === 'not_theirs') return unseen.some((e) => e.technician_id !== tap.technician_id);
   if (reason === 'moved_on')
     return any('assign', 'accept', 'decline', 'start', 'settle', 'collect', 'correct');
   const moved = unseen.some(({ type, payload }) => type === 'edit' && 'address' in payload);

@@ -112,7 +112,7 @@ it('steps on an order given to a colleague all stop, and nobody is signed out', 
   await world.reconnect(device);
 
   expect(await history()).toEqual(['assign', 'accept', 'assign']);
-  expect(outbox().attention).toMatchObject([{ reason: 'reassigned', steps: { length: 2 } }]);
+  expect(outbox().attention).toMatchObject([{ reason: 'not_theirs', steps: { length: 2 } }]);
   expect(shown()).toBeUndefined();
   expect([...device.disk.values()].join()).not.toMatch(/李秀英|漕溪北路|13900139000/);
 });

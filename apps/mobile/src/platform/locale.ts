@@ -1,19 +1,24 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 /** Language tags, the most wanted first. */
 export function phoneLanguages(): string[] {
   return getLocales().map(({ languageTag }) => languageTag);
 }
 
-export function phoneTimeZone(): string {
-  return getCalendars()[0].timeZone ?? 'UTC';
+/** Asking is slow, and the answer changes only while the user is away in the system's settings. */
+function untilNextReturn<T>(ask: () => T): () => T {
+  let known: T | undefined;
+  AppState.addEventListener('change', () => (known = undefined));
+  return () => (known ??= ask());
 }
 
+export const phoneTimeZone = untilNextReturn(() => getCalendars()[0].timeZone ?? 'UTC');
+
 /** The sign on the phone's decimal keypad. */
-export function decimalSign(): '.' | ',' {
-  return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
-}
+export const decimalSign = untilNextReturn(() =>
+  getLocales()[0].decimalSeparator === ',' ? ',' : '.',
+);
 
 /** Tells the browser's screen reader, and its choice of Chinese glyphs, which language is shown. */
 export function declareLanguage(tag: string): void {

@@ -7,7 +7,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import { scaledFont, useTextScale } from '../platform/text-scale.ts';
-import { useColors } from './theme.tsx';
+import { themedStyles } from './theme.tsx';
 import { type, type ColorName, type TextVariant } from './tokens.ts';
 
 /** Large type is already legible, and doubled it would not fit a phone's width. */
@@ -61,7 +61,7 @@ export function Text({
       style={[
         styles.text,
         typeStyle(variant, maxScale),
-        { color: useColors()[color] },
+        useInks()[color],
         strong && styles.strong,
         mono && styles.mono,
         center && styles.center,
@@ -71,6 +71,11 @@ export function Text({
     />
   );
 }
+
+/** On the web a style from a sheet is a class, and one written in place is compiled at every draw. */
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...type,

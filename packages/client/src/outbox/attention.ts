@@ -8,7 +8,8 @@ export const attentionSchema = z.object({
   order: z.object({ id: z.string(), number: z.string() }).nullable(),
   reason: z.enum([
     'cancelled',
-    'reassigned',
+    // The server says no more than that: it may be reassigned, or declined on another phone.
+    'not_theirs',
     // The address or appointment changed before their accept arrived, so they decide again.
     'visit_changed',
     // The order is theirs, but no longer at the stage that they saw.

@@ -30,7 +30,7 @@ function takeRefusal(edit: Edit, item: StepItem, failure: Failure, now: number):
 
   if (failure.code === 'not_found') {
     forgetOrder(edit, item.order_id);
-    stopSteps(edit, head, { reason: 'reassigned', now });
+    stopSteps(edit, head, { reason: 'not_theirs', now });
     return true;
   }
   if (failure.code === 'version_conflict' && current) {

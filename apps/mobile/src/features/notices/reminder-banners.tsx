@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../ui/banner.tsx';
 import { useByClock, useCompany, useSession } from '../session/session.ts';
+import { useOrdersInFront } from '../session/use-orders-in-front.ts';
 import { reportTap } from '../words/failure-words.ts';
 import { reminderWords } from './notice-words.ts';
 
@@ -15,7 +16,7 @@ export function ReminderBanners({ orderId }: { orderId?: string }): ReactElement
   const { t } = useLingui();
   const session = useSession();
   const { timezone } = useCompany();
-  const orders = useStore(session.orders, ({ all }) => all);
+  const orders = useOrdersInFront(({ all }) => all);
   const duty = useStore(
     session.duty,
     useShallow(({ on_duty, since }) => ({ on_duty, since })),

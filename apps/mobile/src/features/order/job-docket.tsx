@@ -2,8 +2,9 @@ import type { OrderView } from '@field-repair/client';
 import { dialNumber, isUnfinished } from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { call } from '../../platform/call.ts';
+import { BelowTheFold } from '../../ui/below-the-fold.tsx';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Docket, Rule, TearLine } from '../../ui/docket.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -39,7 +40,7 @@ function Copyable(props: { text: string; label: string; onPress?: () => unknown 
 const tappableText = { flexShrink: 1, justifyContent: 'center' } as const;
 
 /** When, what, who and where, in the order that a technician asks. */
-export function JobDocket({ order }: { order: OrderView }): ReactElement {
+export const JobDocket = memo(function JobDocket({ order }: { order: OrderView }): ReactElement {
   const { t } = useLingui();
   const { when } = useFormats();
   const first = useHeldOrder(order.follow_up_of ?? '');
@@ -96,7 +97,9 @@ export function JobDocket({ order }: { order: OrderView }): ReactElement {
           </Row>
         </Column>
       </Column>
-      <PlaceMap order={order} />
+      <BelowTheFold>
+        <PlaceMap order={order} />
+      </BelowTheFold>
     </Docket>
   );
-}
+});

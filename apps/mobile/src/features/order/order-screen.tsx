@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Banner } from '../../ui/banner.tsx';
+import { BelowTheFold } from '../../ui/below-the-fold.tsx';
 import { Docket, Section } from '../../ui/docket.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -63,25 +64,27 @@ export function OrderScreen(): ReactElement {
       <StoppedBanner order={order} />
       <ReminderBanners orderId={id} />
       <JobDocket order={order} />
-      {isUnfinished(order) && (
-        <Docket>
-          <ListRow
-            icon="message"
-            color="carbon"
-            label={t`Tell dispatch`}
-            detail={order.open_note ? noteWords(order.open_note) : undefined}
-            onPress={() => setSheet('note')}
-          />
-        </Docket>
-      )}
-      {order.status === 'settled' && <SettledBill {...routed} order={order} />}
-      {visits.length > 0 && (
-        <Section title={t`Your earlier visits`}>
-          <OrderLines orders={visits} about="fault" />
-        </Section>
-      )}
-      <Timeline order={order} history={history} />
-      <ZoneNote />
+      <BelowTheFold>
+        {isUnfinished(order) && (
+          <Docket>
+            <ListRow
+              icon="message"
+              color="carbon"
+              label={t`Tell dispatch`}
+              detail={order.open_note ? noteWords(order.open_note) : undefined}
+              onPress={() => setSheet('note')}
+            />
+          </Docket>
+        )}
+        {order.status === 'settled' && <SettledBill {...routed} order={order} />}
+        {visits.length > 0 && (
+          <Section title={t`Your earlier visits`}>
+            <OrderLines orders={visits} about="fault" />
+          </Section>
+        )}
+        <Timeline order={order} history={history} />
+        <ZoneNote />
+      </BelowTheFold>
 
       {(open === 'accept' || open === 'estimate') && <EstimateSheet type={open} {...sheetProps} />}
       {open === 'decline' && <DeclineSheet {...sheetProps} />}

@@ -7,7 +7,8 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef } from 'react';
-import { useHeldOrder, useSession } from '../session/session.ts';
+import { useSession } from '../session/session.ts';
+import { useOrdersInFront } from '../session/use-orders-in-front.ts';
 
 export interface RoutedOrder {
   id: string;
@@ -21,7 +22,7 @@ export interface RoutedOrder {
 /** The order in the screen's address: the phone's own copy, or for an old one, the server's. */
 export function useRoutedOrder(): RoutedOrder {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const held = useHeldOrder(id);
+  const held = useOrdersInFront((orders) => orders.byId.get(id));
   const wasHeld = useRef(false);
   wasHeld.current ||= held !== undefined;
   const taken = wasHeld.current && !held;

@@ -20,6 +20,7 @@ import { SharingLine } from '../duty/sharing-line.tsx';
 import { LocationBanner } from '../location/location-banner.tsx';
 import { ReminderBanners } from '../notices/reminder-banners.tsx';
 import { useByClock, useHeldOrder, useSession } from '../session/session.ts';
+import { useOrdersInFront } from '../session/use-orders-in-front.ts';
 import { SyncLine } from '../sync/sync-line.tsx';
 import { useRefresh } from '../sync/use-refresh.ts';
 import { useFormats, ZoneNote } from '../words/formats.tsx';
@@ -102,8 +103,7 @@ function NoOrders({ tab }: { tab: Tab }): ReactElement {
 
 export function OrdersScreen(): ReactElement {
   const { t } = useLingui();
-  const session = useSession();
-  const all = useStore(session.orders, (orders) => orders.all);
+  const all = useOrdersInFront((orders) => orders.all);
   const hour = useByClock((now) => now - (now % HOUR_MS));
   const lists = useMemo(() => byTab(all, hour), [all, hour]);
   const tab = useOrdersTab((state) => state.tab);

@@ -1,9 +1,10 @@
 import type { OrderView } from '@field-repair/client';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type ScrollView, type ViewProps } from 'react-native';
 import { haptics } from '../../platform/haptics.ts';
+import { BelowTheFold } from '../../ui/below-the-fold.tsx';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { FieldError } from '../../ui/field.tsx';
@@ -38,14 +39,15 @@ function RunningTotal({ form }: { form: SettlementForm }): ReactElement {
 
 function Form({ order }: { order: OrderView }): ReactElement {
   const { t } = useLingui();
+  const orderId = order.id;
   const format = useMoneyFormat();
   const scroll = useRef<ScrollView>(null);
   const parts = useRef<Partial<Record<Part, View | null>>>({});
   const [phase, setPhase] = useState<'editing' | 'submitting' | 'leaving'>('editing');
   const busy = phase !== 'editing';
-  const { form, failure } = useSettlementForm(order.id, () => {
+  const { form, failure } = useSettlementForm(orderId, () => {
     setPhase('leaving');
-    showTab('done', order.id);
+    showTab('done', orderId);
     router.dismissTo('/');
   });
 
@@ -53,7 +55,7 @@ function Form({ order }: { order: OrderView }): ReactElement {
     // Leaving the field commits what the keyboard was still composing.
     Keyboard.dismiss();
     setPhase('submitting');
-    await intakeOf(order.id).idle;
+    await intakeOf(orderId).idle;
     await form.handleSubmit();
     setPhase((now) => (now === 'leaving' ? now : 'editing'));
     const [wrong] = Object.keys(problemsOf(form.state.values, format)) as Part[];
@@ -62,12 +64,34 @@ function Form({ order }: { order: OrderView }): ReactElement {
     parts.current[wrong]?.measure((_x, y) => scroll.current?.scrollTo({ y }));
   }
 
-  const place = (part: Part): ViewProps & { ref: (view: View | null) => void } => ({
-    collapsable: false,
-    ref: (view) => void (parts.current[part] = view),
-  });
+  // Each part follows the form by itself, so neither Submit nor the order's news redraws them.
+  const fields = useMemo(() => {
+    const place = (part: Part): ViewProps & { ref: (view: View | null) => void } => ({
+      collapsable: false,
+      ref: (view) => void (parts.current[part] = view),
+    });
+    return (
+      <>
+        {' '}
+        <View {...place('lines')}>
+          <LinesPart form={form} />
+        </View>
+        <View {...place('payment_method')}>
+          <PaymentPart form={form} />
+        </View>
+        <BelowTheFold>
+          <View {...place('photos')}>
+            <PhotosPart form={form} orderId={orderId} />
+          </View>
+          <View {...place('notes')}>
+            <ExtrasPart form={form} />
+          </View>
+        </BelowTheFold>
+      </>
+    );
+  }, [form, orderId]);
   const header = (
-    <OrderHeader title={joined(t`Settlement`, order.customer_name)} orderId={order.id} />
+    <OrderHeader title={joined(t`Settlement`, order.customer_name)} orderId={orderId} />
   );
 
   // Its own Submit settles the order a moment before this screen leaves.
@@ -102,18 +126,7 @@ function Form({ order }: { order: OrderView }): ReactElement {
         </>
       }
     >
-      <View {...place('lines')}>
-        <LinesPart form={form} />
-      </View>
-      <View {...place('payment_method')}>
-        <PaymentPart form={form} />
-      </View>
-      <View {...place('photos')}>
-        <PhotosPart form={form} orderId={order.id} />
-      </View>
-      <View {...place('notes')}>
-        <ExtrasPart form={form} />
-      </View>
+      {fields}
     </Screen>
   );
 }

@@ -12,10 +12,12 @@ import { useNotices } from '../notices/use-notices.ts';
 import { useCameraRecovery } from '../photos/photo-intake.ts';
 import { SessionContext, useTicking } from '../session/session.ts';
 import { FormatsProvider } from '../words/formats.tsx';
+import { useWarmUp } from './use-warm-up.ts';
 
 /** Apart from the navigator, which would otherwise redraw with every change of address. */
 function Listeners({ session }: { session: Session }): ReactElement {
   useTicking();
+  useWarmUp();
   useNotices(session);
   useCameraRecovery(session);
   return <ToastHost />;

@@ -19,7 +19,7 @@ import { joined, stepNames } from '../words/order-words.ts';
 
 export const stopReasons: Record<StopReason, MessageDescriptor> = {
   cancelled: msg`Dispatch cancelled this order before your changes arrived.`,
-  reassigned: msg`Dispatch took this order off you before your changes arrived.`,
+  not_theirs: msg`This order was no longer assigned to you when your changes arrived.`,
   visit_changed: msg`The address or appointment changed before your acceptance arrived. Check it and decide again.`,
   moved_on: msg`This order had already moved to another stage. Check where it stands.`,
   photo_lost: msg`A photo is no longer on this phone. Open the order, replace the photo and submit again.`,

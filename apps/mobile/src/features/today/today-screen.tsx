@@ -1,14 +1,15 @@
 import { addDays, cashUp, DAY_MS, isOutstanding, limits, type Order } from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { BelowTheFold } from '../../ui/below-the-fold.tsx';
 import { IconButton } from '../../ui/button.tsx';
 import { Section } from '../../ui/docket.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen, TitleBar } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { OrderLines } from '../bill/order-lines.tsx';
-import { useCompany, useSession } from '../session/session.ts';
+import { useCompany } from '../session/session.ts';
+import { useOrdersInFront } from '../session/use-orders-in-front.ts';
 import { useFormats, ZoneNote } from '../words/formats.tsx';
 import { dateWords, dayWords } from '../words/time-words.ts';
 import { DayFigures, MoneyTaken } from './day-figures.tsx';
@@ -41,7 +42,7 @@ export function TodayScreen(): ReactElement {
   const { t } = useLingui();
   const { timezone } = useCompany();
   const { today } = useFormats();
-  const all = useStore(useSession().orders, (orders) => orders.all);
+  const all = useOrdersInFront((orders) => orders.all);
   // Counted back from today, so that a screen left open moves on at midnight.
   const [daysBack, setDaysBack] = useState(0);
   const date = addDays(today, -daysBack);
@@ -111,11 +112,13 @@ export function TodayScreen(): ReactElement {
       {(unsentCash > 0 || Object.values(day.collected_cents).some(Boolean)) && (
         <MoneyTaken day={day} unsentCash={unsentCash} />
       )}
-      <MonthChart orders={confirmed} chosen={date} />
-      <Bills title={t`Still unpaid, all days`} orders={all.filter(isOutstanding)} />
-      <Bills title={t`Settled orders`} orders={day.settled} />
-      <Bills title={t`Collected after the visit`} orders={day.collected_later} />
-      <ZoneNote />
+      <BelowTheFold>
+        <MonthChart orders={confirmed} chosen={date} />
+        <Bills title={t`Still unpaid, all days`} orders={all.filter(isOutstanding)} />
+        <Bills title={t`Settled orders`} orders={day.settled} />
+        <Bills title={t`Collected after the visit`} orders={day.collected_later} />
+        <ZoneNote />
+      </BelowTheFold>
     </Screen>
   );
 }
