@@ -39,8 +39,9 @@ function unprivileged(): { uid: number; gid: number } | undefined {
 /** Commits skip the disk unless `durable` is set, which a benchmark needs. */
 export async function startPostgres({ durable = false } = {}): Promise<Postgres> {
   const programs = postgresFolder();
-  const folder = await mkdtemp(join(tmpdir(), 'field-repair-postgres-'));
   const user = unprivileged();
+  // Root's own TMPDIR may be closed to that user.
+  const folder = await mkdtemp(join(user ? '/tmp' : tmpdir(), 'field-repair-postgres-'));
   if (user) await chown(folder, user.uid, user.gid);
   const run = async (program: string, ...args: string[]): Promise<void> => {
     const all = ['-D', join(folder, 'data'), ...args];
