@@ -109,6 +109,17 @@ export default defineConfig(
   {
     files: ['apps/mobile/{app,src/features,src/ui}/**/*.{ts,tsx}'],
     ignores: tests,
-    rules: banImports(deviceModules, 'Only platform/ imports device modules.'),
+    rules: {
+      ...banImports(deviceModules, 'Only platform/ imports device modules.'),
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/[^\\s]/]', 'JSXExpressionContainer > Literal[raw=/^[\'"]/]'].map(
+          (text) => ({
+            selector: `:matches(JSXElement[openingElement.name.name!='Text'], JSXFragment) > ${text}`,
+            message: 'A phone draws text only inside <Text>.',
+          }),
+        ),
+      ],
+    },
   },
 );

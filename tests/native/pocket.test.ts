@@ -118,6 +118,9 @@ test('with the socket dead, the ping reply raises a notification for a new and a
     expect.stringMatching(/new order/i),
     expect.stringMatching(/cancelled/i),
   ]);
+
+  await handset.phone.signOut();
+  await eventually(() => expect(shown).toEqual([]));
 });
 
 if (os === 'android') {

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { OrderView } from '@field-repair/client';
 import { canTake, HOUR_MS, MINUTE_MS, SECOND_MS, toIso, type Order } from '@field-repair/core';
-import type { Hired } from '../support/firm.ts';
+import { PASSWORD, type Hired } from '../support/firm.ts';
 import type { Device } from './device.ts';
 import { Dice } from './dice.ts';
 import { checkPhone, checkRecords } from './final-checks.ts';
@@ -46,7 +46,14 @@ class BadDay {
     });
     const items = [{ desc: '检修', qty: 1.15, unit_price_cents: dice.between(1, 90_000) }];
     const payment_method = dice.pick(['cash', 'transfer', 'unpaid']);
-    const bill = { items, payment_method, notes: this.word(), needs_follow_up: dice.chance(0.2) };
+    const bill = {
+      items,
+      payment_method,
+      payment_channel: payment_method === 'transfer' ? dice.pick([null, 'wechat', 'alipay']) : null,
+      signature: dice.chance(0.5) ? { strokes: [[1, 2, 300, dice.between(0, 600)]] } : null,
+      notes: this.word(),
+      needs_follow_up: dice.chance(0.3),
+    };
     const payloads = {
       decline: { reason: this.word() },
       note: { kind: 'other', text: this.word() },
@@ -69,8 +76,15 @@ class BadDay {
       return this.signIn(device, dice.chance(0.6) ? own : dice.pick(this.technicians));
     }
     const { on_duty } = session.duty.getState();
-    const move = dice.weighted({ step: 20, duty: on_duty ? 2 : 5, refresh: 1, sign_out: 0.8 });
+    const move = dice.weighted({
+      step: 20,
+      duty: on_duty ? 2 : 5,
+      refresh: 1,
+      sign_out: 0.8,
+      password: 0.3,
+    });
     if (move === 'sign_out') await world.time.until(phone.signOut());
+    if (move === 'password') void session.changePassword(PASSWORD, PASSWORD);
     if (move === 'refresh') void session.refresh();
     if (move === 'duty') {
       await this.ledger.record(device, () => world.time.until(session.setDuty(!on_duty)));
@@ -104,6 +118,18 @@ class BadDay {
         const [first] = (await world.dispatch('GET', '/unapplied-settlements')).settlements;
         if (first) await call('POST', `/unapplied-settlements/${first.id}/apply`);
       },
+      follow_up: async () => {
+        const { orders } = await world.dispatch('GET', '/orders?view=open');
+        const first = orders.find(({ needs_follow_up }) => needs_follow_up);
+        if (!first) return;
+        const path = `/orders/${first.id}/follow-up`;
+        if (dice.chance(0.3)) return call('POST', `${path}/dismiss`);
+        const visit = {
+          appointment_at: toIso(world.time.now() + HOUR_MS),
+          technician_id: technician.id,
+        };
+        this.orders.push((await world.dispatch('POST', path, visit)).order);
+      },
       end_duty: () => call('PATCH', person, { on_duty: false }),
       reset_password: () => call('PATCH', person, { password: technician.password }),
       async suspend() {
@@ -117,6 +143,7 @@ class BadDay {
       collect: 2,
       correct: 2,
       apply: 1,
+      follow_up: 2,
       end_duty: 1,
       reset_password: 0.5,
       suspend: 0.5,

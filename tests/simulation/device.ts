@@ -72,7 +72,7 @@ export class Device {
   takePhoto() {
     const id = this.dice.uuid();
     this.files.add(`photos/${id}.jpg`);
-    return { id, path: `photos/${id}.jpg`, width: 16, height: 12, bytes: 300 };
+    return { id, path: `photos/${id}.jpg`, width: 16, height: 12, bytes: 300_000 };
   }
 
   private ports(launch: Launch): Ports {

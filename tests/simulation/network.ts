@@ -56,8 +56,11 @@ export class Network {
   weather: Weather = 'good';
   /** Lets a test decide the fate of chosen requests. */
   intercept: (request: Request) => Fate | undefined = () => undefined;
+  lateMs: [number, number] = [2000, 60_000];
   portalStatuses = [200, 302, 401, 403];
   socketsBlocked = false;
+  /** An upload then reports that it is done before any of it has left. */
+  buffersWholePhotos = false;
   readonly sent: Request[] = [];
   private readonly cuts = new Set<(silently: boolean) => void>();
 
@@ -83,7 +86,7 @@ export class Network {
         send: (request) => this.carry(launch, request),
         upload: async ({ path, onProgress, ...request }) => {
           if (!files.has(path)) throw new Error('No such file');
-          onProgress(0.5);
+          onProgress(this.buffersWholePhotos ? 1 : 0.5);
           return this.carry(launch, { ...request, body: TINY_JPEG });
         },
       },
@@ -92,7 +95,7 @@ export class Network {
   }
 
   private lag(late = false) {
-    return late ? this.dice.between(2000, 60_000) : this.dice.between(10, 250);
+    return late ? this.dice.between(...this.lateMs) : this.dice.between(10, 250);
   }
 
   private carry(launch: Launch, request: Request) {

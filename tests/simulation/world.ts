@@ -100,14 +100,14 @@ export class World {
   }
 
   /** As the form does it: the draft first, then Submit. */
-  async settle(device: Device, order: { id: string }, photoCount: number, bill = {}) {
+  async settle(device: Device, order: Order, photoCount: number, bill = {}) {
     const session = device.session!;
     const photos = Array.from({ length: photoCount }, () => device.takePhoto());
     const { items, ...rest } = { ...BILL, ...bill };
     const lines = items.map(({ desc }) => ({ key: desc, desc, qty: '1', price: '180' }));
     await this.time.until(session.saveDraft(order.id, { ...rest, lines, photos }));
     if (device.session !== session) return undefined;
-    return this.time.until(session.settle(order.id, { items, ...rest }, photos));
+    return this.time.until(session.settle(order, { items, ...rest }, photos));
   }
 
   /** The signal comes back, and the phone is left alone for a minute. */

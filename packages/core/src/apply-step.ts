@@ -50,6 +50,7 @@ export function changesOf(step: Step, at: string): Partial<Order> {
     case 'collect':
       return {
         collected_at: at,
+        collected_by: 'technician',
         collected_method: step.payload.payment_method,
         collected_channel: step.payload.payment_channel,
       };

@@ -17,6 +17,7 @@ const orders = [
   bill(5000, 'cash', '2027-03-01T15:59:59.000Z', { accepted_at: null }),
   bill(700, 'unpaid', '2027-03-01T03:00:00.000Z', {
     collected_at: '2027-03-01T16:00:00.000Z',
+    collected_by: 'technician',
     collected_method: 'cash',
   }),
 ];
@@ -33,4 +34,10 @@ it('counts an unpaid bill as sales on its day, and as money on the day that it i
     sales_cents: 0,
     collected_cents: { cash: 700, transfer: 0, card: 0 },
   });
+});
+
+it("leaves money that the desk took out of the technician's takings", () => {
+  const day = cashUp([{ ...orders[2], collected_by: 'dispatch' }], '2027-03-02', 'Asia/Shanghai');
+  expect(day.collected_later).toHaveLength(1);
+  expect(day.collected_cents.cash).toBe(0);
 });

@@ -9,7 +9,7 @@ export interface CashUp<T extends Order> extends DailyFigures {
   settled: T[];
   /** Earlier or same-day unpaid bills that were collected on this day. */
   collected_later: T[];
-  /** Money taken on this day, at the door or later. */
+  /** Money that the technician took on this day, at the door or later. The desk's is not theirs. */
   collected_cents: Record<PaidMethod, number>;
 }
 
@@ -31,8 +31,9 @@ export function cashUp<T extends Order>(
       collected_cents[payment_method] += total_cents ?? 0;
     }
   }
-  for (const { collected_method, total_cents } of collected_later) {
-    if (collected_method) collected_cents[collected_method] += total_cents ?? 0;
+  for (const { collected_by, collected_method, total_cents } of collected_later) {
+    if (collected_method && collected_by === 'technician')
+      collected_cents[collected_method] += total_cents ?? 0;
   }
 
   // A settlement that dispatch applied may have no acceptance to count from.

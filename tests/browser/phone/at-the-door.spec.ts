@@ -229,3 +229,16 @@ test('tell dispatch: a word joins the timeline, and a bill can ask for another v
   await app.tap('button', 'Submit');
   expect((await stored(scene, order, 'settled')).order.needs_follow_up).toBe(true);
 });
+
+test('no payment code shows while an item lacks its price', async ({ equipped, app }) => {
+  await openSettlement(equipped);
+  await app.tap('button', /^空调加氟/);
+  await app.tap('button', 'Add item');
+  await app.type('Description', '主板');
+  await app.tap('radio', 'Transfer');
+  await app.sees('Finish every item to show the payment code');
+  await app.seesNo('Scan with WeChat Pay');
+  await app.type('Unit price', '300');
+  await app.tap('button', 'Show payment code');
+  await app.sees('¥480.00');
+});

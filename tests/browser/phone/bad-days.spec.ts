@@ -271,3 +271,21 @@ test('18. notes typed in pinyin are saved whole, and saving never ends a composi
 
   expect((await stored(scene, order, 'settled')).settlement?.notes).toBe('已更换电容');
 });
+
+for (const change of ['cancel', 'assign']) {
+  test(`a bill still being written when dispatch does "${change}" reaches dispatch`, async ({
+    scene,
+    app,
+    firm,
+  }) => {
+    const order = await openSettlement(scene);
+    await fillBill(app);
+    const body = change === 'assign' ? { technician_id: (await firm.hire()).id } : {};
+    await firm.console('POST', `/orders/${order.id}/${change}`, body);
+    await app.tap('button', 'Send to dispatch');
+    await app.sees('Dispatch has your bill and photos, and will decide.');
+    const { settlements } = await firm.console('GET', '/unapplied-settlements');
+    const bills = settlements.filter(({ order_id }) => order_id === order.id);
+    expect(bills).toMatchObject([{ total_cents: 12_000, photos: [{ position: 1 }] }]);
+  });
+}

@@ -27,7 +27,6 @@ const fakes: Record<string, (device: Device) => unknown> = {
   'expo-battery': (device) => ({ getBatteryLevelAsync: async () => device.battery }),
   'expo-localization': (device) => ({
     getLocales: () => [{ languageTag: device.language, decimalSeparator: '.' }],
-    getCalendars: () => [{ timeZone: 'Asia/Shanghai' }],
   }),
   'expo-clipboard': (device) => ({
     setStringAsync: async (text: string) => ((device.clipboard = text), true),

@@ -52,6 +52,7 @@ export function notifications(device: Device) {
     getAllScheduledNotificationsAsync: async () => [...state.scheduled.values()],
     cancelScheduledNotificationAsync: async (id: string) => state.scheduled.delete(id),
     dismissNotificationAsync: async () => undefined,
+    dismissAllNotificationsAsync: async () => void state.shown.splice(0),
     getLastNotificationResponse: () => state.lastResponse,
     clearLastNotificationResponse: () => void (state.lastResponse = null),
     addNotificationResponseReceivedListener: (listener: Untyped) =>

@@ -1,3 +1,4 @@
+import { isUnfinished } from '@field-repair/core';
 import type { UnappliedSettlement } from '@field-repair/core/console';
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
@@ -10,7 +11,14 @@ import { Bill } from './bill.tsx';
 /** Either answer takes the settlement off the list, and this dialog with it. */
 export function UnappliedDialog({ settlement }: { settlement: UnappliedSettlement }): ReactNode {
   const { api, format } = useDesk();
-  const name = useTechnicianName()(settlement.technician_id);
+  const nameOf = useTechnicianName();
+  const name = nameOf(settlement.technician_id);
+  const { status, technician_id } = settlement.order;
+  const isAnothers =
+    technician_id !== null &&
+    technician_id !== settlement.technician_id &&
+    (status === 'assigned' || isUnfinished({ status }));
+  const holder = isAnothers ? nameOf(technician_id) : null;
   const time = format.time(settlement.created_at);
   const path = `/unapplied-settlements/${settlement.id}`;
   const isSettled = settlement.order.status === 'settled';
@@ -33,6 +41,9 @@ export function UnappliedDialog({ settlement }: { settlement: UnappliedSettlemen
             ? t`The order already has a settlement, so this one can only be dismissed.`
             : t`Applying it settles the order in their name.`}
         </p>
+        {holder && (
+          <p className="banner amber">{t`${holder} has this order now. Applying takes it off their phone.`}</p>
+        )}
         <Bill bill={settlement} photosPath={`${path}/photos`} />
       </div>
       <footer>

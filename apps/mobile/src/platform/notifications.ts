@@ -93,6 +93,11 @@ export function syncReminders(reminders: Reminder[]): Promise<void> {
   });
 }
 
+/** Takes down those that are showing. */
+export function clearNotifications(): Promise<void> {
+  return inOrder(() => Notifications.dismissAllNotificationsAsync());
+}
+
 let lastTap = '';
 
 /** The tap that launched the app is delivered on subscribing. Each tap is delivered once. */

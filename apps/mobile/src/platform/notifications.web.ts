@@ -50,6 +50,11 @@ export function syncReminders(reminders: Reminder[]): Promise<void> {
   return Promise.resolve();
 }
 
+export async function clearNotifications(): Promise<void> {
+  const registration = supported ? await serviceWorkers?.getRegistration() : undefined;
+  for (const shown of (await registration?.getNotifications()) ?? []) shown.close();
+}
+
 export function onNotificationTap(listener: (tap: NoticeTap) => void): Cancel {
   tapListener = listener;
   if (unheardTap) listener(unheardTap);

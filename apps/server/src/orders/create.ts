@@ -106,6 +106,7 @@ export async function createOrder(
     payment_method: null,
     payment_channel: null,
     collected_at: null,
+    collected_by: null,
     collected_method: null,
     collected_channel: null,
     needs_follow_up: false,

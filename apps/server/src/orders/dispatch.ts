@@ -116,6 +116,7 @@ export const collect: Command<Collection> = async ({ tx, order, now, save }, bod
     payload: { payment_method, payment_channel },
     changes: {
       collected_at: now,
+      collected_by: 'dispatch',
       collected_method: payment_method,
       collected_channel: payment_channel,
     },

@@ -23,6 +23,11 @@ function asText(value: string): string {
   return /^[\d\s+\-./:eE()]+$/.test(value) ? `${value}\t` : value;
 }
 
+/** A leading plus starts a formula, and the apostrophe that disarms it would show. */
+function dialled(phone: string): string {
+  return phone.replace(/^[+＋](?=\d)/, '00');
+}
+
 function columnsFor(
   { currency, timezone }: Company,
   language: Language,
@@ -38,7 +43,7 @@ function columnsFor(
     { en: 'Order', zh: '工单号', cell: (entry) => asText(entry.number) },
     { en: 'Technician', zh: '师傅', cell: (entry) => entry.technician_name },
     { en: 'Customer', zh: '客户', cell: (entry) => entry.customer_name },
-    { en: 'Phone', zh: '电话', cell: (entry) => asText(entry.customer_phone) },
+    { en: 'Phone', zh: '电话', cell: (entry) => asText(dialled(entry.customer_phone)) },
     { en: 'Lines', zh: '明细', cell: lines },
     { en: 'Total', zh: '金额', cell: (entry) => amount(entry.total_cents) },
     { en: 'Original total', zh: '更正前金额', cell: (entry) => amount(entry.original_total_cents) },

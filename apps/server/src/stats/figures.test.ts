@@ -109,6 +109,7 @@ it('exports a CSV in which text stays text', async () => {
     { notes: '😀'.repeat(500) },
     { customer_name: '@张;=2', customer_phone: '021-5555 0100 转 8021' },
   );
+  await firm.settled({}, { customer_phone: '+86 138 0013 8000' });
   const csv = (await firm.desk.call('GET /settlements.csv?lang=zh')).bytes.toString();
   const [heading, ...rows] = csv.split('\r\n');
   expect(heading).toMatch(/^\uFEFF日期,/);
@@ -116,6 +117,7 @@ it('exports a CSV in which text stays text', async () => {
   expect(rows).toEqual([
     `2027-03-02,00:05,"007\t",王师傅,<b>x</b>,"02155550100\t",${bill},'=1+1`,
     `2027-03-02,00:05,"270302-001\t",王师傅,"'@张;=2",021-5555 0100 转 8021,${bill},${'😀'.repeat(500)}`,
+    `2027-03-02,00:05,"270302-002\t",王师傅,张女士,"0086 138 0013 8000\t",${bill},`,
     '',
   ]);
 });

@@ -8,13 +8,16 @@ import { singleFlight } from './single-flight.ts';
 
 export const TIMEOUT_MS = 15 * SECOND_MS;
 
+/** The slowest uplink that a photo is given time for, once it is in the system's buffers. */
+const SLOWEST_BYTES_PER_MS = 4;
+
 export interface Call<T> {
   method: HttpRequest['method'];
   /** Under the API's path. */
   path: string;
   headers?: Record<string, string>;
   body?: unknown;
-  photo?: { path: string; onProgress: (fraction: number) => void };
+  photo?: { path: string; bytes: number; onProgress: (fraction: number) => void };
   reply: z.ZodType<T>;
 }
 
@@ -29,7 +32,7 @@ export interface Transport {
   confirmClock(): Promise<boolean>;
 }
 
-type Send = (signal: AbortSignal, onProgress: () => void) => Promise<HttpReply>;
+type Send = (signal: AbortSignal, onProgress: (extraMs: number) => void) => Promise<HttpReply>;
 
 export async function openTransport(ports: Ports, server: string): Promise<Transport> {
   const clock = await openServerClock(ports, server);
@@ -44,9 +47,9 @@ export async function openTransport(ports: Ports, server: string): Promise<Trans
         resolve(null);
       };
       let cancel = ports.clock.after(TIMEOUT_MS, giveUp);
-      const onProgress = (): void => {
+      const onProgress = (extraMs: number): void => {
         cancel();
-        cancel = ports.clock.after(TIMEOUT_MS, giveUp);
+        cancel = ports.clock.after(TIMEOUT_MS + extraMs, giveUp);
       };
       void send(controller.signal, onProgress)
         .then(resolve, () => resolve(null))
@@ -87,7 +90,8 @@ export async function openTransport(ports: Ports, server: string): Promise<Trans
             headers: { ...headers, 'content-type': 'image/jpeg' },
             path: photo.path,
             onProgress(fraction) {
-              onProgress();
+              // Phones report bytes handed to the system, which may then send them unseen.
+              onProgress(fraction < 1 ? 0 : photo.bytes / SLOWEST_BYTES_PER_MS);
               photo.onProgress(fraction);
             },
           });

@@ -11,6 +11,7 @@ import type { Context } from '../context.ts';
 import { atEndOf, stepsOf } from '../outbox/outbox-item.ts';
 import type { StoredPhoto } from '../ports.ts';
 import type { NOT_SAVED } from '../stored/local-data.ts';
+import type { Snapshot } from '../stored/tables.ts';
 import type { Draft } from './draft.ts';
 import { withQueuedSteps } from './order-views.ts';
 
@@ -29,12 +30,15 @@ export type TapResult =
 /** Each resolves once it is on disk and shown. None waits for the network. */
 export interface OrderActions {
   takeStep(orderId: string, transition: Transition): Promise<TapResult>;
+  /** For an order that was cancelled or taken away, the bill goes to dispatch as unapplied. */
   settle(
-    orderId: string,
+    order: Pick<Order, 'id' | 'number'>,
     bill: Omit<SettlementInput, 'photo_ids'>,
     photos: readonly StoredPhoto[],
   ): Promise<TapResult>;
   draftOf(orderId: string): Draft | undefined;
+  /** Whether the order is out of reach, with a bill begun that dispatch has not been sent. */
+  hasStrandedBill(orderId: string): boolean;
   /** A photo that the previous draft held and this one does not is deleted. */
   saveDraft(orderId: string, draft: Draft): Promise<Saved>;
 }
@@ -50,11 +54,24 @@ export function visitChecksum({ address, appointment_at }: Order): number {
   return sum;
 }
 
+function hasStrandedBill(data: Snapshot, orderId: string): boolean {
+  const { order, listed, draft, outbox, attention } = data;
+  const held = order.get(orderId);
+  const outOfReach = held ? held.status === 'cancelled' : listed.size > 0;
+  const stopped = [...attention.values()].filter((entry) => entry.order?.id === orderId);
+  const steps = [
+    ...stepsOf(outbox, orderId).map(({ body }) => body),
+    ...stopped.flatMap((entry) => entry.steps),
+  ];
+  const submitted = steps.some(({ type }) => type === 'settle');
+  return outOfReach && !!draft.get(orderId)?.lines.length && !submitted;
+}
+
 export function createOrderActions({ ports, clock, local, track }: Context): OrderActions {
   async function tap(
     order_id: string,
     intent: WithoutTap<Step>,
-    photos: StoredPhoto[] = [],
+    bill: { photos: StoredPhoto[]; order_number: string } | null = null,
   ): Promise<TapResult> {
     const offset = clock.offset();
     const stamp = { id: ports.chance.uuid(), occurred_at: toIso(clock.now()) };
@@ -63,6 +80,22 @@ export function createOrderActions({ ports, clock, local, track }: Context): Ord
 
     const result = await local.commit((edit): TapResult => {
       const confirmed = edit.data.order.get(order_id);
+      const place = atEndOf(edit.data.outbox, body.id, offset);
+      const item = { ...place, body, order_id, photos: bill?.photos ?? [], uploaded: [] };
+      if (bill && hasStrandedBill(edit.data, order_id)) {
+        const { order_number } = bill;
+        edit.remove('draft', order_id);
+        edit.put('outbox', body.id, { ...item, kind: 'unapplied', order_number });
+        edit.put('attention', body.id, {
+          id: body.id,
+          order: { id: order_id, number: order_number },
+          reason: confirmed ? 'cancelled' : 'not_theirs',
+          detail: '',
+          steps: [body],
+          stopped_at: body.occurred_at,
+        });
+        return { ok: true };
+      }
       if (!confirmed) return ILLEGAL;
       const seen = withQueuedSteps(confirmed, stepsOf(edit.data.outbox, order_id));
       // A step behind one that cannot apply would be stopped with it.
@@ -70,13 +103,9 @@ export function createOrderActions({ ports, clock, local, track }: Context): Ord
       const applied = applyStep(seen, body);
       if (!applied.ok) return applied;
       edit.put('outbox', body.id, {
+        ...item,
         kind: 'step',
-        ...atEndOf(edit.data.outbox, body.id, offset),
-        body,
-        order_id,
         order_number: seen.number,
-        photos,
-        uploaded: [],
         expected_version: seen.version,
         seen: { status: seen.status, visit: visitChecksum(seen) },
       });
@@ -90,10 +119,15 @@ export function createOrderActions({ ports, clock, local, track }: Context): Ord
 
   return {
     takeStep: (orderId, transition) => tap(orderId, transition),
-    settle(orderId, bill, photos) {
+    settle(order, bill, photos) {
       const payload = { ...bill, photo_ids: photos.map(({ id }) => id) };
-      return tap(orderId, { type: 'settle', payload }, [...photos]);
+      return tap(
+        order.id,
+        { type: 'settle', payload },
+        { photos: [...photos], order_number: order.number },
+      );
     },
+    hasStrandedBill: (orderId) => hasStrandedBill(local.current(), orderId),
     draftOf: (orderId) => local.current().draft.get(orderId),
     saveDraft: (orderId, draft) =>
       local.commit((edit) => {

@@ -23,10 +23,14 @@ export function stopSteps(
   why: { reason: StopReason; detail?: string; now: number },
 ): void {
   const items = stepsOf(edit.data.outbox, head.order_id);
-  for (const { expected_version, seen, ...item } of items) {
-    if (item.body.type !== 'settle') edit.remove('outbox', item.id);
-    else
-      edit.put('outbox', item.id, { ...item, kind: 'unapplied', attempts: 0, next_try_at: null });
+  const collection = items.map(({ body }) => body).find((step) => step.type === 'collect');
+  for (const { expected_version, seen, body, ...item } of items) {
+    edit.remove('outbox', item.id);
+    if (body.type !== 'settle') continue;
+    // A bill that was paid after Submit must not reach dispatch as unpaid.
+    const paid = { ...body, payload: { ...body.payload, ...collection?.payload } };
+    const afresh = { attempts: 0, next_try_at: null };
+    edit.put('outbox', item.id, { ...item, ...afresh, kind: 'unapplied', body: paid });
   }
   edit.put('attention', head.id, {
     id: head.id,

@@ -38,12 +38,17 @@ export async function deliverUnapplied(
     edit.remove('outbox', item.id);
     // A mismatch means that the server already holds something under this id.
     if (reply.ok || reply.code === 'idempotency_mismatch') return;
-    edit.put('attention', item.id, {
-      id: item.id,
+    // The entry that told of the bill being on its way, unless that was dismissed.
+    const entry = [...edit.data.attention.values()].find(({ steps }) =>
+      steps.some(({ id }) => id === item.id),
+    );
+    const id = entry?.id ?? item.id;
+    edit.put('attention', id, {
+      id,
       order: { id: item.order_id, number: item.order_number },
       reason: 'settlement_undelivered',
       detail: detailOf(reply),
-      steps: [item.body],
+      steps: entry?.steps ?? [item.body],
       stopped_at: toIso(clock.now()),
     });
   });

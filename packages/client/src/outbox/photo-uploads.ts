@@ -40,7 +40,7 @@ export async function uploadPhoto(
   const reply = await context.api.call({
     method: 'PUT',
     path: `/orders/${order_id}/photos/${photo.id}`,
-    photo: { path: photo.path, onProgress: (fraction) => showProgress(item.id, fraction) },
+    photo: { ...photo, onProgress: (fraction) => showProgress(item.id, fraction) },
     reply: photoSizeSchema,
   });
   if (!reply.ok) context.track('upload_failed', { order_id, error_code: reply.code });

@@ -32,6 +32,7 @@ export function sampleOrder(fields: Partial<Order> = {}): Order {
     payment_method: null,
     payment_channel: null,
     collected_at: null,
+    collected_by: null,
     collected_method: null,
     collected_channel: null,
     needs_follow_up: false,

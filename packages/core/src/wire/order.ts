@@ -45,6 +45,7 @@ export const orderSchema = z.object({
   payment_method: paymentMethodSchema.nullable(),
   payment_channel: paymentChannelSchema.nullable(),
   collected_at: timeSchema.nullable().describe('When an unpaid bill was paid after all'),
+  collected_by: z.enum(['technician', 'dispatch']).nullable().describe('Who took that money'),
   collected_method: paidMethodSchema.nullable(),
   collected_channel: paymentChannelSchema.nullable(),
   needs_follow_up: z.boolean().describe('Another visit was asked for and is not yet booked'),

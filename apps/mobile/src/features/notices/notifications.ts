@@ -2,7 +2,12 @@ import { remindersFor, type Cancel, type Session } from '@field-repair/client';
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import { setSharingNotice } from '../../platform/location-permission.ts';
-import { notifyNow, setUpNotifications, syncReminders } from '../../platform/notifications.ts';
+import {
+  clearNotifications,
+  notifyNow,
+  setUpNotifications,
+  syncReminders,
+} from '../../platform/notifications.ts';
 import { phone } from '../../platform/phone.ts';
 import { reportError } from '../../platform/report-error.ts';
 import { noticeWords, reminderWords } from './notice-words.ts';
@@ -61,7 +66,9 @@ export function raiseNotifications(languageReady: Promise<void>): void {
       i18n.on('change', translateSystemTexts);
       i18n.on('change', scheduleReminders);
       let subscriptions = followSession(phone.state.getState().session);
-      phone.state.subscribe(({ session }) => {
+      phone.state.subscribe(({ session }, before) => {
+        // They name customers, and the next person on this phone may be someone else.
+        if (before.session && !session) clearNotifications().catch(reportError);
         subscriptions.forEach((cancel) => cancel());
         subscriptions = followSession(session);
       });

@@ -45,6 +45,7 @@ function StoppedBanner({ order }: { order: OrderView }): ReactElement | null {
 
 export function OrderScreen(): ReactElement {
   const { t } = useLingui();
+  const session = useSession();
   const routed = useRoutedOrder();
   const { id, order, history } = routed;
   const [sheet, setSheet] = useState<SheetStep | null>(null);
@@ -62,6 +63,13 @@ export function OrderScreen(): ReactElement {
       footer={!readOnly && <OrderActions order={order} openSheet={setSheet} />}
     >
       <StoppedBanner order={order} />
+      {session.hasStrandedBill(id) && (
+        <Banner
+          tone="amber"
+          message={t`You had begun a bill. If the customer paid, send it to dispatch.`}
+          action={{ label: t`Open bill`, onPress: () => router.push(`/orders/${id}/settle`) }}
+        />
+      )}
       <ReminderBanners orderId={id} />
       <JobDocket order={order} />
       <BelowTheFold>

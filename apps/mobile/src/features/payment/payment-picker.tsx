@@ -19,7 +19,8 @@ export interface Payment<Method> {
 
 interface PaymentPickerProps<Method> {
   methods: readonly Method[];
-  cents: number;
+  /** Null while the bill has an unfinished line, when a code would ask for too little. */
+  cents: number | null;
   value: Payment<Method>;
   onChange: (payment: Payment<Method>) => void;
   error?: string;
@@ -30,7 +31,9 @@ export function PaymentPicker<Method extends PaymentMethod>(
 ): ReactElement {
   const { methods, cents, value, onChange, error } = props;
   const { t } = useLingui();
-  const hasCode = paymentCodesOf(useCompany()).length > 0 && cents > 0;
+  const firmHasCode = paymentCodesOf(useCompany()).length > 0;
+  const hasCode = firmHasCode && !!cents;
+  const codeWaits = firmHasCode && cents === null && value.payment_method === 'transfer';
   const [showing, setShowing] = useState(false);
   const app = value.payment_channel && t(channelNames[value.payment_channel]);
 
@@ -60,8 +63,8 @@ export function PaymentPicker<Method extends PaymentMethod>(
           onPress={() => setShowing(true)}
         />
       )}
-      <FieldError message={error} />
-      {showing && (
+      <FieldError message={codeWaits ? t`Finish every item to show the payment code` : error} />
+      {showing && cents !== null && (
         <PaymentCode
           cents={cents}
           channel={value.payment_channel}

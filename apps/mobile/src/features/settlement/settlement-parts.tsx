@@ -68,11 +68,14 @@ export function PaymentPart({ form }: PartProps): ReactElement {
   const { t } = useLingui();
   const payment_method = useValue(form, 'payment_method');
   const payment_channel = useValue(form, 'payment_channel');
+  const format = useMoneyFormat();
+  const total = useTotal(form);
+  const whole = useSelector(form.store, ({ values }) => readLines(values.lines, format).sound);
   return (
     <Section title={t`Payment method`}>
       <PaymentPicker
         methods={paymentMethodSchema.options}
-        cents={useTotal(form)}
+        cents={whole ? total : null}
         value={{ payment_method, payment_channel }}
         onChange={(payment) => {
           form.setFieldValue('payment_channel', payment.payment_channel);

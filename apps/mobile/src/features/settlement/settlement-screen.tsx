@@ -1,4 +1,4 @@
-import type { OrderView } from '@field-repair/client';
+import type { Order } from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
@@ -15,6 +15,7 @@ import { MissingOrder, OrderHeader } from '../order/missing-order.tsx';
 import { useRoutedOrder } from '../order/use-order.ts';
 import { showTab } from '../orders/orders-tab.ts';
 import { intakeOf } from '../photos/photo-intake.ts';
+import { useSession } from '../session/session.ts';
 import { useFormats } from '../words/formats.tsx';
 import { joined } from '../words/order-words.ts';
 import { ExtrasPart, LinesPart, PaymentPart, PhotosPart, useTotal } from './settlement-parts.tsx';
@@ -37,16 +38,22 @@ function RunningTotal({ form }: { form: SettlementForm }): ReactElement {
   );
 }
 
-function Form({ order }: { order: OrderView }): ReactElement {
+/** What is left of an order once it has been taken away. */
+type FormOrder = Pick<Order, 'id' | 'number'> & Partial<Pick<Order, 'status' | 'customer_name'>>;
+
+function Form({ order }: { order: FormOrder }): ReactElement {
   const { t } = useLingui();
+  // The customer may have paid already, so the bill still has to reach dispatch.
+  const stranded = useSession().hasStrandedBill(order.id);
   const orderId = order.id;
   const format = useMoneyFormat();
   const scroll = useRef<ScrollView>(null);
   const parts = useRef<Partial<Record<Part, View | null>>>({});
   const [phase, setPhase] = useState<'editing' | 'submitting' | 'leaving'>('editing');
   const busy = phase !== 'editing';
-  const { form, failure } = useSettlementForm(orderId, () => {
+  const { form, failure } = useSettlementForm(order, () => {
     setPhase('leaving');
+    if (stranded) return router.replace('/sync');
     showTab('done', orderId);
     router.dismissTo('/');
   });
@@ -72,7 +79,6 @@ function Form({ order }: { order: OrderView }): ReactElement {
     });
     return (
       <>
-        {' '}
         <View {...place('lines')}>
           <LinesPart form={form} />
         </View>
@@ -95,19 +101,13 @@ function Form({ order }: { order: OrderView }): ReactElement {
   );
 
   // Its own Submit settles the order a moment before this screen leaves.
-  if (order.status !== 'in_progress' && !busy) {
+  if (order.status !== 'in_progress' && !stranded && !busy) {
     return (
       <Screen
         header={header}
         footer={<Button kind="main" label={t`Back to the order`} onPress={goBack} />}
       >
-        <EmptyState
-          icon="docket"
-          title={t`This order is not in progress`}
-          hint={t`If the customer has paid, tell dispatch the amount.`}
-        >
-          <RunningTotal form={form} />
-        </EmptyState>
+        <EmptyState icon="docket" title={t`This order is not in progress`} />
       </Screen>
     );
   }
@@ -121,7 +121,13 @@ function Form({ order }: { order: OrderView }): ReactElement {
           <FieldError message={failure} />
           <Row wrap gap="lg">
             <RunningTotal form={form} />
-            <Button kind="main" grow label={t`Submit`} busy={busy} onPress={submit} />
+            <Button
+              kind="main"
+              grow
+              label={stranded ? t`Send to dispatch` : t`Submit`}
+              busy={busy}
+              onPress={submit}
+            />
           </Row>
         </>
       }
@@ -133,9 +139,12 @@ function Form({ order }: { order: OrderView }): ReactElement {
 
 export function SettlementScreen(): ReactElement {
   const routed = useRoutedOrder();
-  return routed.order ? (
-    <Form key={routed.id} order={routed.order} />
-  ) : (
-    <MissingOrder {...routed} />
-  );
+  const session = useSession();
+  const number = useRef<string>(undefined);
+  number.current = routed.order?.number ?? number.current;
+  // Once kept, the form stays until it leaves by itself.
+  const kept = useRef(false);
+  kept.current ||= session.hasStrandedBill(routed.id);
+  const order = routed.order ?? (kept.current && { id: routed.id, number: number.current ?? '' });
+  return order ? <Form key={routed.id} order={order} /> : <MissingOrder {...routed} />;
 }

@@ -1,5 +1,12 @@
 import type { Draft } from '@field-repair/client';
-import { checkBill, checkText, limits, minorDigitsOf, type MoneyFormat } from '@field-repair/core';
+import {
+  checkBill,
+  checkText,
+  limits,
+  minorDigitsOf,
+  type MoneyFormat,
+  type Order,
+} from '@field-repair/core';
 import { t } from '@lingui/core/macro';
 import { useForm } from '@tanstack/react-form';
 import { useEffect, useMemo, useState } from 'react';
@@ -41,7 +48,8 @@ export function problemsOf(draft: Draft, format: MoneyFormat): Problems {
 
 /** The form, with its draft saved as it changes. `failure` is why the last save or submit failed. */
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- a form's type has a dozen parameters
-export function useSettlementForm(orderId: string, onSettled: () => void) {
+export function useSettlementForm(order: Pick<Order, 'id' | 'number'>, onSettled: () => void) {
+  const orderId = order.id;
   const session = useSession();
   const format = useMoneyFormat();
   const [failure, setFailure] = useState<string>();
@@ -53,7 +61,7 @@ export function useSettlementForm(orderId: string, onSettled: () => void) {
     async onSubmit({ value: { lines, photos, payment_method, ...rest } }) {
       if (!payment_method) return;
       const bill = { ...rest, payment_method, items: readLines(lines, format).items };
-      const result = await session.settle(orderId, bill, photos);
+      const result = await session.settle(order, bill, photos);
       setFailure(answerTap(result));
       if (result.ok) onSettled();
     },

@@ -42,11 +42,7 @@ export function AttentionCard({ entry }: { entry: Attention }): ReactElement {
   const billWaits = useStore(outbox, ({ actions }) =>
     actions.some(({ id }) => id === settlement?.id),
   );
-  const billLost = useStore(outbox, ({ attention }) =>
-    attention.some(
-      ({ id, reason }) => id === settlement?.id && reason === 'settlement_undelivered',
-    ),
-  );
+  const billLost = entry.reason === 'settlement_undelivered';
   return (
     <Docket>
       <Column pad="lg" gap="xs">

@@ -1,7 +1,13 @@
-import { formatMoney, HOUR_MS, localDate, zoneOffsetMs, type LocalDate } from '@field-repair/core';
+import {
+  formatMoney,
+  HOUR_MS,
+  localDate,
+  MINUTE_MS,
+  zoneOffsetMs,
+  type LocalDate,
+} from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { phoneTimeZone } from '../../platform/locale.ts';
 import { Text } from '../../ui/text.tsx';
 import { useByClock, useCompany, useSession } from '../session/session.ts';
 import { clockWords, whenWords } from './time-words.ts';
@@ -45,7 +51,7 @@ export function ZoneNote(): ReactElement | null {
   const { timezone } = useCompany();
   const now = useSession().now();
   const offset = zoneOffsetMs(now, timezone);
-  if (offset === zoneOffsetMs(now, phoneTimeZone())) return null;
+  if (offset === -new Date(now).getTimezoneOffset() * MINUTE_MS) return null;
   const zone = `${timezone} (UTC${offset < 0 ? '' : '+'}${offset / HOUR_MS})`;
   return <Text variant="small" color="faded" center>{t`Times are in ${zone}`}</Text>;
 }

@@ -38,6 +38,7 @@ create table work_order (
   payment_method text,
   payment_channel text,
   collected_at ${time},
+  collected_by text,
   collected_method text,
   collected_channel text,
   needs_follow_up boolean not null,
