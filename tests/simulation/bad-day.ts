@@ -128,7 +128,7 @@ class BadDay {
           appointment_at: toIso(world.time.now() + HOUR_MS),
           technician_id: technician.id,
         };
-        this.orders.push((await world.dispatch('POST', path, visit)).order);
+        this.orders.push((await world.dispatch('POST', path, visit)).follow_up);
       },
       end_duty: () => call('PATCH', person, { on_duty: false }),
       reset_password: () => call('PATCH', person, { password: technician.password }),

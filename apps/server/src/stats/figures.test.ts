@@ -76,7 +76,9 @@ it('follows corrections and collections as the phone’s cash-up does', async ()
   for (const date of ['2027-03-01', '2027-03-02']) {
     const onPhone = cashUp(orders, date, 'Asia/Shanghai');
     expect(onPhone).toMatchObject(await wang.ok(`GET /stats/daily?date=${date}`));
-    expect((await totalsOn(date)).collected_cents).toEqual(onPhone.collected_cents);
+    // The card was taken by the desk: it is their order's money, but never was in their hands.
+    const { card, ...byHand } = (await totalsOn(date)).collected_cents;
+    expect(onPhone.collected_cents).toEqual({ ...byHand, card: 0 });
   }
   expect(await totalsOn('2027-03-01')).toMatchObject({
     completed_count: 4,
