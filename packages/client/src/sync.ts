@@ -38,28 +38,38 @@ export function createSync(context: Context, parts: SyncParts): Sync {
   let cancelPoll: Cancel = () => undefined;
   let ordersStamp: number | null = null;
   let hinted: Promise<unknown> = Promise.resolve();
-  /** The last attempt to learn the technician's own state failed or could not be saved. */
+  // The latest news of each failed to arrive, or could not be saved.
   let meBehind = false;
+  let ordersBehind = false;
 
   async function refreshMe(): Promise<void> {
     meBehind = !(await refresh.me());
   }
 
   /** The socket is only a hint, so the list is checked every few minutes as well. */
-  async function refreshOrders(): Promise<boolean> {
-    if (closed) return false;
+  function pollLater(): void {
     cancelPoll();
+    if (closed) return;
     cancelPoll = ports.clock.after(BETWEEN_ROUNDS_MS, () => {
       void refreshOrders();
       if (meBehind) void refreshMe();
     });
-    return refresh.orders();
+  }
+
+  async function refreshOrders(): Promise<boolean> {
+    pollLater();
+    ordersBehind = closed || !(await refresh.orders());
+    return !ordersBehind;
   }
 
   /** For a phone in a pocket, whose socket may be long dead, this is how news arrives. */
   function onPingsReply({ on_duty, orders_stamp }: PingsReply): void {
     const checkOrders = async (): Promise<void> => {
-      if (orders_stamp !== ordersStamp && (await refreshOrders())) ordersStamp = orders_stamp;
+      // The same stamp is as good as a check. Only steps from another phone leave it alone, and
+      // for those the socket has to be up.
+      if (orders_stamp === ordersStamp) {
+        if (live.isReady() && !ordersBehind && !meBehind) pollLater();
+      } else if (await refreshOrders()) ordersStamp = orders_stamp;
     };
     const dutyDiffers = on_duty !== local.current().me.get(ONLY)?.technician.on_duty;
     hinted = Promise.all([checkOrders(), dutyDiffers && refreshMe()]);
@@ -80,9 +90,11 @@ export function createSync(context: Context, parts: SyncParts): Sync {
       case 'ready':
         await catchUp();
         return;
-      case 'order':
-        await local.commit((edit) => confirmOrder(edit, message.order));
+      case 'order': {
+        const saved = await local.commit((edit) => confirmOrder(edit, message.order));
+        ordersBehind ||= saved === NOT_SAVED;
         return;
+      }
       case 'order_removed':
         await local.commit((edit) => forgetOrder(edit, message.id));
         // It has no version, so it may be older than a fetch that has just come in.

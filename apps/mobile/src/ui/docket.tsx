@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -13,7 +13,7 @@ export function Docket({ style, ...rest }: ViewProps & { gap?: Space; pad?: Spac
 }
 
 /** Runs from edge to edge of a docket. */
-export function TearLine(): ReactElement {
+export const TearLine = memo(function TearLine(): ReactElement {
   const styles = useStyles();
   return (
     <View>
@@ -25,7 +25,7 @@ export function TearLine(): ReactElement {
       <View style={[styles.notch, styles.right]} />
     </View>
   );
-}
+});
 
 export function Rule(): ReactElement {
   return <View style={useStyles().rule} />;

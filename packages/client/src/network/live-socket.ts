@@ -16,6 +16,7 @@ import { TIMEOUT_MS } from './transport.ts';
 export interface LiveSocket {
   /** Connects now, or checks that a connection which looks open is alive. */
   wake(): void;
+  isReady(): boolean;
   close(): void;
 }
 
@@ -107,6 +108,7 @@ export function createLiveSocket(
   }
 
   return {
+    isReady: () => ready,
     wake() {
       if (closed) return;
       failures = 0;

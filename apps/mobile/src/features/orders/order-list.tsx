@@ -14,6 +14,8 @@ const renderItem = ({ item }: { item: OrderView }): ReactElement => <OrderRow or
 const keyExtractor = ({ id }: OrderView): string => id;
 /** Keeping the first row in place would hide a new order that arrives above it. */
 const staysAtTop = { disabled: true };
+/** About one row past the screen's edge. Each further one is redrawn whenever the list changes. */
+const AHEAD = 120;
 const content = { paddingBottom: space.xl };
 
 /** While covered it is left as it was, so that a tap on an order redraws no list behind it. */
@@ -32,6 +34,7 @@ function Rows({ listKey, ...props }: OrderListProps): ReactElement {
       ref={list}
       renderItem={renderItem}
       keyExtractor={keyExtractor}
+      drawDistance={AHEAD}
       maintainVisibleContentPosition={staysAtTop}
       contentContainerStyle={content}
       keyboardShouldPersistTaps="handled"

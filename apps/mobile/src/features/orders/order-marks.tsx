@@ -1,6 +1,6 @@
 import type { OrderStatus } from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Icon } from '../../ui/icon.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { Stamp } from '../../ui/stamp.tsx';
@@ -10,7 +10,7 @@ import { useFormats } from '../words/formats.tsx';
 import { joined, statuses } from '../words/order-words.ts';
 import { countdownWords } from '../words/time-words.ts';
 
-export function StatusStamp({
+export const StatusStamp = memo(function StatusStamp({
   status,
   large,
 }: {
@@ -20,7 +20,7 @@ export function StatusStamp({
   const { t } = useLingui();
   const { name, tone } = statuses[status];
   return <Stamp label={t(name)} tone={tone} large={large} />;
-}
+});
 
 export function PendingSync(): ReactElement {
   const { t } = useLingui();

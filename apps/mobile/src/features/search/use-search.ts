@@ -8,6 +8,8 @@ import { useSession } from '../session/session.ts';
 const PAUSE_MS = 300;
 const FOLDED_AT_ONCE = 200;
 
+const latestFirst = (a: Order, b: Order): number => (a.appointment_at < b.appointment_at ? 1 : -1);
+
 const texts = new WeakMap<Order, string>();
 
 function textOf({ confirmed }: OrderView): string {
@@ -51,15 +53,16 @@ export function useSearch(typed: string): Search {
     enabled: askable && asked === typed,
   });
 
+  const sorted = useMemo(() => [...all].sort(latestFirst), [all]);
   const found = useMemo(() => {
     const terms = searchTerms(typed);
     if (terms.length === 0) return [];
-    const held = all.filter((order) => terms.every((term) => textOf(order).includes(term)));
+    const held = sorted.filter((order) => terms.every((term) => textOf(order).includes(term)));
     const older = (data ?? [])
       .filter(({ id }) => !byId.has(id))
       .map((order) => withQueuedSteps(order));
-    return [...held, ...older].sort((a, b) => (a.appointment_at < b.appointment_at ? 1 : -1));
-  }, [typed, all, byId, data]);
+    return older.length > 0 ? [...held, ...older].sort(latestFirst) : held;
+  }, [typed, sorted, byId, data]);
 
   return {
     found,

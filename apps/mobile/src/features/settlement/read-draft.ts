@@ -38,7 +38,7 @@ export interface LineReading {
   sound: boolean;
 }
 
-export function readLine(line: Line, format: MoneyFormat): LineReading {
+function readAfresh(line: Line, format: MoneyFormat): LineReading {
   const qty = parseQuantity(line.qty, format.decimalSign);
   const price = parseUnitPrice(line.price, format);
   const desc = checkText(line.desc, limits.itemDescription);
@@ -50,14 +50,26 @@ export function readLine(line: Line, format: MoneyFormat): LineReading {
   return { item, faults, sound: item !== null && desc === null };
 }
 
+const readings = new WeakMap<Line, MoneyFormat & LineReading>();
+
+/** Remembered, since a keystroke in one line has the whole bill read several times. */
+export function readLine(line: Line, format: MoneyFormat): LineReading {
+  const known = readings.get(line);
+  if (known?.decimalSign === format.decimalSign && known.minorDigits === format.minorDigits)
+    return known;
+  const reading = { ...format, ...readAfresh(line, format) };
+  readings.set(line, reading);
+  return reading;
+}
+
 export function readLines(
   lines: readonly Line[],
   format: MoneyFormat,
 ): { items: Item[]; sound: boolean } {
-  const readings = lines.filter((line) => !isBlank(line)).map((line) => readLine(line, format));
+  const read = lines.filter((line) => !isBlank(line)).map((line) => readLine(line, format));
   return {
-    items: readings.flatMap(({ item }) => item ?? []),
-    sound: readings.every(({ sound }) => sound),
+    items: read.flatMap(({ item }) => item ?? []),
+    sound: read.every(({ sound }) => sound),
   };
 }
 
