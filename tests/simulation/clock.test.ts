@@ -58,3 +58,23 @@ it('a job settled at 23:50 in a basement counts for that day', async () => {
   const { stats } = await world.dispatch('GET', '/stats/daily?from=2027-03-01&to=2027-03-02');
   expect(stats).toMatchObject([{ date: '2027-03-01', completed_count: 1, sales_cents: 18_000 }]);
 });
+
+it('a clock set forward and back again moves no step that was stamped right', async () => {
+  const { world, device, order, pass } = await scene();
+  device.network.set('offline');
+  await pass(MINUTE_MS);
+  device.skewMs = 3 * HOUR_MS;
+  await world.tap(device, order, 'accept');
+  device.kill();
+  device.skewMs = 0;
+  await pass(MINUTE_MS);
+  await device.open();
+  const startedAt = world.time.now();
+  await world.tap(device, order, 'start');
+  await pass(10 * MINUTE_MS);
+  await world.reconnect(device);
+
+  const { accepted_at, started_at } = (await world.detail(order)).order;
+  expect(near(started_at, startedAt)).toBe(true);
+  expect(accepted_at <= started_at).toBe(true);
+});

@@ -139,8 +139,8 @@ function checkTap(tap: Tap, ledger: Ledger, attention: Attention[], details: Ord
   const [effect] = effects;
   demand(effect && effect.table !== 'unapplied_settlement', 'a tap was lost', about);
   if (!tap.clock_was_right || !tap.order) return;
-  // A step is moved forward to just after the assignment or the step before it, and no further.
-  const clamped = events.filter(({ at }) => Math.abs(Date.parse(at) - effect.at) <= 10).length > 1;
+  // The server moves a step forward to the assignment or the step before it, and to nothing else.
+  const clamped = events.filter(({ at }) => Date.parse(at) === effect.at).length > 1;
   const late = effect.at - tap.true_time;
   const onTime = late > -CLOCK_ERROR_MS && (late < CLOCK_ERROR_MS || clamped);
   demand(onTime, 'a step lost the time of its tap', { ...about, late });

@@ -26,18 +26,22 @@ export function restamped(
 ): OutboxItem[] {
   const now = clock.now();
   const clock_offset = clock.offset();
+  const isInFuture = (item: OutboxItem): boolean => timeOf(item) > now + limits.pingAheadMs;
   const changed: OutboxItem[] = [];
   let previous = -Infinity;
-  for (const item of lane) {
-    const stamped = timeOf(item);
-    const inFuture = stamped > now + limits.pingAheadMs;
-    const trueTime = Math.min(stamped - item.clock_offset + clock_offset, now);
-    if (inFuture || (changed.length > 0 && stamped <= previous)) {
-      previous = Math.max(inFuture ? trueTime : stamped, previous + 1);
-      changed.push({ ...moved(item, previous), clock_offset });
-    } else {
-      previous = stamped;
+  for (const [index, item] of lane.entries()) {
+    let time = timeOf(item);
+    if (isInFuture(item)) {
+      // After a second change of the clock this is a guess, and a later stamp that is not in the
+      // future is better evidence.
+      const later = lane.findIndex((other, at) => at > index && !isInFuture(other));
+      const next = lane[later];
+      const latest = next ? timeOf(next) - (later - index) : now;
+      time = Math.min(time - item.clock_offset + clock_offset, now, latest);
     }
+    if (isInFuture(item) || changed.length > 0) time = Math.max(time, previous + 1);
+    if (time !== timeOf(item)) changed.push({ ...moved(item, time), clock_offset });
+    previous = time;
   }
   return changed;
 }
