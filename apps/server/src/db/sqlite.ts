@@ -76,6 +76,9 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
   // The default in WAL mode would let a power cut undo acknowledged commits.
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // Each batch of pings touches one index page for each technician, again and again. A longer log
+  // copies such a page into the database once.
+  file.pragma('wal_autocheckpoint = 8000');
 
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
