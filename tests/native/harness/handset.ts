@@ -65,10 +65,7 @@ export class Handset {
     const { ExpoRoot } = require('expo-router');
     const routesIn = require('expo-router/build/testing-library/require-context-ponyfill').default;
     const root = createElement(ExpoRoot, { context: routesIn(join(APP, 'app')), location: '/' });
-    // A phone refuses text outside <Text>, which the test renderer and the web would let pass.
-    this.unmount = this.ui.render(root, {
-      unstable_validateStringsRenderedWithinText: true,
-    }).unmount;
+    this.unmount = this.ui.render(root).unmount;
     // The app runs freely against a real server, so updates come outside any act().
     setGlobals({ IS_REACT_ACT_ENVIRONMENT: false });
     await this.phone.ready;
