@@ -119,7 +119,11 @@ export class Ledger {
         : {
             id: item.order_id,
             step: item.body,
-            confirmed_version: session.orders.getState().byId.get(item.order_id)!.confirmed.version,
+            // A bill handed straight to dispatch is stopped for a change that was already seen.
+            confirmed_version:
+              item.kind === 'unapplied'
+                ? 0
+                : session.orders.getState().byId.get(item.order_id)!.confirmed.version,
           };
     const technician_id = session.me.getState().technician.id;
     this.taps.push({ id: item.id, technician_id, device, order, true_time, clock_was_right });

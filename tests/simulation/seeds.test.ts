@@ -4,7 +4,10 @@ import { runBadDay } from './bad-day.ts';
 /** About a minute's worth. `npm run simulate` runs any others. */
 const EVERY_RUN = Array.from({ length: 150 }, (_, index) => index + 1);
 
-it.each(EVERY_RUN)('every promise holds on seed %i', async (seed) => {
+/** On these the order is taken away, or cancelled, between the draft and Submit. */
+const RARE = [2264, 3423];
+
+it.each([...EVERY_RUN, ...RARE])('every promise holds on seed %i', async (seed) => {
   expect((await runBadDay(seed)).requests).toBeGreaterThan(0);
 });
 
