@@ -20,6 +20,25 @@ export const UNTOUCHED = {
   started_at: null,
 } as const satisfies Partial<Order>;
 
+/** The fields that every order starts with. */
+export const NEW_ORDER = {
+  ...UNTOUCHED,
+  cancel_reason: null,
+  settled_at: null,
+  cancelled_at: null,
+  total_cents: null,
+  payment_method: null,
+  payment_channel: null,
+  collected_at: null,
+  collected_by: null,
+  collected_method: null,
+  collected_channel: null,
+  needs_follow_up: false,
+  version: 1,
+  last_action_id: null,
+  last_dispatch_version: 1,
+} as const satisfies Partial<Order>;
+
 const insertOrder = preparedInsert('work_order');
 
 export async function checkAssignee(
@@ -96,25 +115,11 @@ export async function createOrder(
     ...place,
     fault,
     appointment_at,
-    ...UNTOUCHED,
-    cancel_reason: null,
+    ...NEW_ORDER,
     created_at: now,
     assigned_at: technician_id && now,
-    settled_at: null,
-    cancelled_at: null,
-    total_cents: null,
-    payment_method: null,
-    payment_channel: null,
-    collected_at: null,
-    collected_by: null,
-    collected_method: null,
-    collected_channel: null,
-    needs_follow_up: false,
     follow_up_of,
     updated_at: now,
-    version: 1,
-    last_action_id: null,
-    last_dispatch_version: 1,
   };
   const marks = { assigned_version: 1, last_step_at: now };
   const row = rowOf({ order, marks }, scope.timezone);
