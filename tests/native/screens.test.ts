@@ -139,7 +139,11 @@ test('a notification opens its order from a closed app, in Chinese, with the pin
 
   const { screen } = handset.ui;
   const layout = { width: 360, height: 160 };
-  (await app.control('img' as never, /./)).props.onLayout({ nativeEvent: { layout } });
+  (await app.control('group' as never, /./)).props.onLayout({ nativeEvent: { layout } });
   const camera = await eventually(() => screen.UNSAFE_getByType('Camera' as never));
   expect(camera.props.center).toEqual([order.lng, order.lat]);
+
+  screen.UNSAFE_getByType('Map' as never).props.onDidFailLoadingMap();
+  await eventually(() => screen.getAllByText(/区$/, { includeHiddenElements: true }));
+  expect(screen.UNSAFE_queryByType('Map' as never)).toBeNull();
 });

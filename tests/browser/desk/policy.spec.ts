@@ -1,10 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { chromiumLaunchOptions } from '../../../scripts/programs.ts';
-import { Firm, TINY_JPEG } from '../../support/firm.ts';
+import { Firm } from '../../support/firm.ts';
 import { startServer } from '../../support/server-process.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { startMapProvider } from '../support/map-provider.ts';
 import { openDesk } from './steps.ts';
 
 // To Chromium these names are plain HTTP on a LAN, while they lead to loopback.
@@ -25,27 +23,17 @@ async function violationsOn(page) {
 test('over plain HTTP the desk draws a street map whose tiles are on a third host', async ({
   page,
 }) => {
-  const asked: string[] = [];
-  const provider = createServer((request, reply) => {
-    asked.push(request.headers.host);
-    const tiles = [`http://tiles.test:${port}/{z}/{x}/{y}.jpg`];
-    const sources = { streets: { type: 'raster', tiles, tileSize: 256 } };
-    const style = { version: 8, sources, layers: [{ id: 's', type: 'raster', source: 'streets' }] };
-    reply.setHeader('access-control-allow-origin', '*');
-    reply.end(request.url === '/style.json' ? JSON.stringify(style) : TINY_JPEG);
-  }).listen(0, '127.0.0.1');
-  await once(provider, 'listening');
-  const { port } = provider.address() as AddressInfo;
-  const server = await startServer({ MAP_STYLE_URL: `http://styles.test:${port}/style.json` });
+  const provider = await startMapProvider({ styleHost: 'styles.test', tileHost: 'tiles.test' });
+  const server = await startServer({ MAP_STYLE_URL: provider.styleUrl });
   try {
     const violations = await violationsOn(page);
     await openDesk(page, { url: onLan(server.url), key: (await Firm.add(server)).key });
-    await expect.poll(() => asked).toContain(`tiles.test:${port}`);
+    await expect.poll(() => provider.asked.join()).toContain(`tiles.test:${provider.port}/`);
     await expect(page.locator('.map [aria-busy=false]')).toBeVisible();
     expect(violations).toEqual([]);
   } finally {
     await server.stop();
-    provider.close().closeAllConnections();
+    provider.stop();
   }
 });
 

@@ -9,7 +9,7 @@ import {
   typeLine,
 } from '../../acceptance/steps.ts';
 import { breakDrawing, fillBill, openSettlement } from './phone-steps.ts';
-import { expect, MAP_LIBRARY, test } from './fixtures.ts';
+import { expect, test } from './fixtures.ts';
 
 test('a double tap does one thing', async ({ scene, app, firm, technician }) => {
   const order = await firm.assign(technician);
@@ -168,7 +168,6 @@ test('an address with no point gets an approximate pin, and can be copied or nav
   firm,
   technician,
 }) => {
-  await page.unroute(MAP_LIBRARY);
   const address = '上海市闵行区莘松路415弄33号';
   const order = await firm.assign(technician, { address, lat: null, lng: null });
   await context.grantPermissions(['geolocation', 'clipboard-read', 'clipboard-write']);
@@ -176,7 +175,12 @@ test('an address with no point gets an approximate pin, and can be copied or nav
   await setDuty(app, true);
   await openOrder(app, order);
   await app.sees(/^1\d\.\d km from you · The pin marks the district, not the door$/);
-  await expect(page.getByRole('img', { name: /^Map of/ }).locator('canvas')).toBeVisible();
+  const map = page.getByRole('img', { name: /^Map of/ });
+  // The pin is in the middle, and stands on land.
+  const land = map.locator('path').first();
+  expect(await land.evaluate((path: SVGPathElement) => path.isPointInFill({ x: 0, y: 0 }))).toBe(
+    true,
+  );
   await app.tap('button', 'Copy address');
   await app.sees('Copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(address);

@@ -49,7 +49,12 @@ test('it can be installed, opens offline with its map and photos, and leaves the
   await app.setOnline(false);
   await app.reopen();
   await openOrder(app, order);
-  await expect(page.locator('canvas.maplibregl-canvas')).toBeVisible();
+  await expect(
+    page
+      .getByRole('img', { name: /^Map of/ })
+      .getByText(/区$/)
+      .first(),
+  ).toBeVisible();
   await app.open(`/orders/${order.id}/settle`);
   await addPhotos(app, 1);
   expect(violations).toEqual([]);
@@ -80,7 +85,8 @@ test('a new version leaves the open page alone, and takes over at the next launc
 
     // The page replaces itself, which may cut the navigation short.
     await page.reload({ waitUntil: 'commit' });
-    await expect(page.locator('meta[name=second-version]')).toHaveCount(1);
+    // Chromium hands over once the old worker is idle, and its idle timer is 30 s.
+    await expect(page.locator('meta[name=second-version]')).toHaveCount(1, { timeout: 50_000 });
     await app.seesControl('button', 'Sign in');
   } finally {
     await server.stop();

@@ -19,12 +19,7 @@ for (const [where, host, hasLocks] of [
     technician,
   }) => {
     const origin = firm.url.replace('127.0.0.1', host);
-    // With no pin there is no map, which is slow to draw without a GPU.
-    const unplaced = { address: '幸福小区3号', lat: null, lng: null };
-    const orders = [
-      await firm.assign(technician, unplaced),
-      await firm.assign(technician, unplaced),
-    ];
+    const orders = [await firm.assign(technician), await firm.assign(technician)];
     const tabs = [await context.newPage(), await context.newPage()].map(
       (page) => new BrowserPhone(page, origin),
     );

@@ -41,7 +41,7 @@ export function MapView({ label, style, ...map }: MapViewProps): ReactNode {
       accessible
       style={[styles.frame, style]}
       onLayout={({ nativeEvent: { layout } }) => {
-        // A screen under another one in the browser's stack has no size.
+        // A covered screen may report no size.
         if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
       }}
     >

@@ -1,5 +1,5 @@
 import { distanceM, type Point } from '../distance.ts';
-import { divisions, levelsOf, worldCities } from './gazetteer.ts';
+import { divisions, isCityState, worldCities } from './gazetteer.ts';
 
 export interface NamedPoint extends Point {
   name: string;
@@ -10,7 +10,9 @@ const parents = new Set(all.map(({ parent }) => parent));
 
 /** A city's point is that of one of its districts, so only the finest divisions are labelled. */
 const labelled: NamedPoint[] = [
-  ...all.filter((division) => !parents.has(division) && levelsOf(division).length > 1),
+  ...all.filter(
+    (division) => !parents.has(division) && (division.parent !== null || isCityState(division)),
+  ),
   ...worldCities.filter(({ region }) => !divisions.has(Number(region))),
 ];
 

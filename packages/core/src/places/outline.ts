@@ -17,7 +17,7 @@ export interface OutlineStyle {
   )[];
 }
 
-const palettes = {
+export const outlinePalettes = {
   light: { water: '#CFDCE6', land: '#F6F2E7', coast: '#A9B9C6' },
   dark: { water: '#0E1424', land: '#191B21', coast: '#393C46' },
 };
@@ -34,7 +34,7 @@ export function outline(): Outline {
 
 /** Has no text, so it needs neither glyphs nor a network. Draw `placesNear` over it as markers. */
 export function outlineStyle({ dark }: { dark: boolean }): OutlineStyle {
-  const colours = palettes[dark ? 'dark' : 'light'];
+  const colours = outlinePalettes[dark ? 'dark' : 'light'];
   return {
     version: 8,
     sources: { land: { type: 'geojson', data: outline() } },

@@ -1,10 +1,9 @@
-import type { OutlineStyle } from '@field-repair/core/places/outline';
 import type { View } from './scene.ts';
 
 export interface CanvasProps {
-  base: string | OutlineStyle;
+  styleUrl: string;
   view: View;
   trail: GeoJSON.MultiLineString;
   color: string;
-  onBaseFailed: () => void;
+  onFailed: () => void;
 }

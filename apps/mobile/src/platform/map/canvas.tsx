@@ -5,11 +5,11 @@ import type { CanvasProps } from './canvas-props.ts';
 import { TRAIL, trailLayer } from './scene.ts';
 
 /** It takes no gestures, so a thumb on it scrolls the screen. */
-export function Canvas({ base, view, trail, color, onBaseFailed }: CanvasProps): ReactElement {
+export function Canvas({ styleUrl, view, trail, color, onFailed }: CanvasProps): ReactElement {
   return (
     <Map
       style={StyleSheet.absoluteFill}
-      mapStyle={base}
+      mapStyle={styleUrl}
       // A surface view would show through sheets and rounded corners.
       androidView="texture"
       dragPan={false}
@@ -20,8 +20,8 @@ export function Canvas({ base, view, trail, color, onBaseFailed }: CanvasProps):
       touchPitch={false}
       compass={false}
       logo={false}
-      attribution={typeof base === 'string'}
-      onDidFailLoadingMap={onBaseFailed}
+      attribution
+      onDidFailLoadingMap={onFailed}
     >
       <Camera initialViewState={view} {...view} duration={0} />
       <GeoJSONSource id={TRAIL} data={trail}>

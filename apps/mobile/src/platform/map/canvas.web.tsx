@@ -6,18 +6,19 @@ import { TRAIL, trailLayer } from './scene.ts';
 // Served as published, since the library finds its worker beside its own address.
 const FOLDER = '/maplibre';
 
-const stylesheet = document.createElement('link');
-stylesheet.rel = 'stylesheet';
-stylesheet.href = `${FOLDER}/maplibre-gl.css`;
-document.head.append(stylesheet);
+let library: Promise<typeof MapLibre> | undefined;
 
-const library = import(/* @metro-ignore */ `${FOLDER}/maplibre-gl.mjs`) as Promise<typeof MapLibre>;
-// `use` hands a failure to the map's error boundary, perhaps only later.
-library.catch(() => undefined);
+function loadLibrary(): Promise<typeof MapLibre> {
+  const stylesheet = document.createElement('link');
+  stylesheet.rel = 'stylesheet';
+  stylesheet.href = `${FOLDER}/maplibre-gl.css`;
+  document.head.append(stylesheet);
+  return import(/* @metro-ignore */ `${FOLDER}/maplibre-gl.mjs`) as Promise<typeof MapLibre>;
+}
 
 /** It takes no gestures, so a thumb on it scrolls the screen. */
-export function Canvas({ base, view, trail, color, onBaseFailed }: CanvasProps): ReactElement {
-  const { Map } = use(library);
+export function Canvas({ styleUrl, view, trail, color, onFailed }: CanvasProps): ReactElement {
+  const { Map } = use((library ??= loadLibrary()));
   const container = useRef<HTMLDivElement>(null);
   const shown = useRef<MapLibre.Map>(null);
 
@@ -30,19 +31,16 @@ export function Canvas({ base, view, trail, color, onBaseFailed }: CanvasProps):
     map.setPaintProperty(TRAIL, 'line-color', color);
     map.jumpTo(view);
   });
-  const fail = useEffectEvent(onBaseFailed);
+  const fail = useEffectEvent(onFailed);
 
   useEffect(() => {
     if (!container.current) return;
     const map = new Map({
       container: container.current,
-      style: base,
+      style: styleUrl,
       interactive: false,
-      attributionControl: typeof base === 'string' && {},
+      attributionControl: {},
     });
-    // Until its worker has drawn the land, and for good if that cannot load, all would be sea.
-    map.getCanvas().style.opacity = '0';
-    map.once('load', () => (map.getCanvas().style.opacity = '1'));
     map.once('style.load', () => {
       shown.current = map;
       draw();
@@ -53,7 +51,7 @@ export function Canvas({ base, view, trail, color, onBaseFailed }: CanvasProps):
       shown.current = null;
       map.remove();
     };
-  }, [Map, base]);
+  }, [Map, styleUrl]);
 
   useEffect(() => draw(), [trail, view, color]);
 

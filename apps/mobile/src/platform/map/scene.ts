@@ -15,13 +15,15 @@ export function trailLine({ trail = [] }: MapProps): GeoJSON.MultiLineString {
 
 export const TRAIL = 'technician-trail';
 
+export const TRAIL_WIDTH = 3;
+
 export function trailLayer(color: string): LineLayerSpecification {
   return {
     id: TRAIL,
     source: TRAIL,
     type: 'line',
     layout: { 'line-join': 'round', 'line-cap': 'round' },
-    paint: { 'line-color': color, 'line-width': 3 },
+    paint: { 'line-color': color, 'line-width': TRAIL_WIDTH },
   };
 }
 
@@ -37,15 +39,25 @@ export interface View {
 
 const WORLD_PX = 512;
 const MARGIN_PX = 24;
+/** Where Mercator's world ends. */
+const POLE = 85;
 
 /** Mercator's northing, in the units of a degree of longitude. */
 function northing(lat: number): number {
   return (Math.asinh(Math.tan((lat * Math.PI) / 180)) * 180) / Math.PI;
 }
 
+const pointsPerDegree = (zoom: number): number => (WORLD_PX * 2 ** zoom) / 360;
+
+/** West, south, east and north of what is shown, or more: a degree is never shorter than at the equator. */
+export function boundsOf(size: Size, { center: [lng, lat], zoom }: View): GeoJSON.BBox {
+  const reach = Math.max(size.width, size.height) / pointsPerDegree(zoom);
+  return [lng - reach, Math.max(lat - reach, -POLE), lng + reach, Math.min(lat + reach, POLE)];
+}
+
 /** Screen points to the right and down from the view's centre. */
 export function offset(point: Point, { center: [lng, lat], zoom }: View): { x: number; y: number } {
-  const perDegree = (WORLD_PX * 2 ** zoom) / 360;
+  const perDegree = pointsPerDegree(zoom);
   return { x: (point.lng - lng) * perDegree, y: (northing(lat) - northing(point.lat)) * perDegree };
 }
 
