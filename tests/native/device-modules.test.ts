@@ -95,6 +95,18 @@ test("a receipt is shared under a name that an order's number cannot turn into a
     true,
     true,
   ]);
-  expect(given.device.shared[1]).toMatch(/\/cache\/收据-WO-12\.png$/);
+  expect(given.device.shared[1]).toMatch(/\/cache\/viewed\/收据-WO-12\.png$/);
   expect(existsSync(pathOf(given.device.shared[1]))).toBe(true);
+});
+
+test('signing out erases the photos and receipts that were looked at', async () => {
+  const { device, firm, handset, technician } = given;
+  const order = await firm.orderAt('settled', technician);
+  const source = await (await handset.signIn(technician)).photoSource(order.id, 1);
+  await load('share').shareViewAsImage({}, { fileName: 'receipt', title: 'Receipt' });
+  const files = [await load('photos').downloadPhoto(source), device.shared[0]].map(pathOf);
+  expect(files.map(existsSync)).toEqual([true, true]);
+
+  await handset.phone.signOut();
+  expect(files.map(existsSync)).toEqual([false, false]);
 });

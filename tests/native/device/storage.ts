@@ -122,6 +122,15 @@ export function fileSystem(device: Device) {
     }
   }
 
+  class Directory extends File {
+    create({ idempotent = false }: Untyped = {}) {
+      if (!(idempotent && this.exists)) fs.mkdirSync(this.path);
+    }
+    delete() {
+      fs.rmSync(this.path, { recursive: true });
+    }
+  }
+
   const Paths = {
     document: { uri: `file://${device.folder}/documents/` },
     cache: { uri: `file://${device.folder}/cache/` },
@@ -129,5 +138,5 @@ export function fileSystem(device: Device) {
       return device.diskFull ? 0 : 8e9;
     },
   };
-  return { File, Paths };
+  return { Directory, File, Paths };
 }

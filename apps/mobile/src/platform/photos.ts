@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Paths, type File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import pLimit from 'p-limit';
 import { compress, discardCopy } from './photos/compress.ts';
@@ -7,7 +7,9 @@ import { photoPath } from './photos/outcomes.ts';
 import type { PhotoPick, PhotoSource, Picked, Prepared } from './photos/outcomes.ts';
 import { chance } from './ports/chance.ts';
 import { photoFile } from './ports/files.ts';
+import { viewedFile } from './viewed-files.ts';
 
+export { eraseViewedFiles } from './viewed-files.ts';
 export type { PhotoPick, PhotoSource, Picked, Prepared };
 
 // A decoded 48-megapixel shot takes 190 MB.
@@ -94,7 +96,7 @@ export function photoUri(path: string): Promise<string | null> {
 
 /** A settled order's photo never changes, so it is fetched once. */
 export async function downloadPhoto(request: PhotoRequest): Promise<string> {
-  const file = new File(Paths.cache, 'settled', `${request.url.replace(/\W+/g, '-')}.jpg`);
+  const file = viewedFile(`${request.url.replace(/\W+/g, '-')}.jpg`);
   if (!file.exists) writeWhole(file, new Uint8Array(await fetchPhoto(request)));
   return file.uri;
 }

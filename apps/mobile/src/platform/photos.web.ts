@@ -60,6 +60,11 @@ function addressFor(key: string, photo: Blob): string {
   return address;
 }
 
+export function eraseViewedFiles(): void {
+  for (const address of addresses.values()) URL.revokeObjectURL(address);
+  addresses.clear();
+}
+
 export async function photoUri(path: string): Promise<string | null> {
   const photo = await readPhoto(path);
   return photo && addressFor(path, photo);

@@ -1,9 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { reportError } from './report-error.ts';
 import { pngName, type SharedImage } from './shared-image.ts';
+import { viewedFile } from './viewed-files.ts';
 
 /** Opens the share sheet with a picture of the view. Dismissing the sheet is no failure. */
 export async function shareViewAsImage(view: View, image: SharedImage): Promise<boolean> {
@@ -11,7 +12,7 @@ export async function shareViewAsImage(view: View, image: SharedImage): Promise<
     const captured = await captureRef(view, { format: 'png', result: 'tmpfile' });
     // iOS gives a bare path. The customer sees the file's name.
     const file = new File(captured.startsWith('file:') ? captured : `file://${captured}`);
-    const named = new File(Paths.cache, pngName(image));
+    const named = viewedFile(pngName(image));
     await file.move(named, { overwrite: true });
     await shareAsync(named.uri, {
       mimeType: 'image/png',
