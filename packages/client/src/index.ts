@@ -18,6 +18,7 @@ export {
   type TimelineEntry,
 } from './orders/order-history.ts';
 export { withQueuedSteps, type OrdersState, type OrderView } from './orders/order-views.ts';
+export type { BegunBill } from './orders/stranded-bills.ts';
 export type { Attention, StopReason } from './outbox/attention.ts';
 export type { ActionItem, StepItem } from './outbox/outbox-item.ts';
 export type { OutboxState } from './outbox/outbox-state.ts';

@@ -15,6 +15,8 @@ export interface SessionStores {
   duty: StoreApi<DutyState>;
 }
 
+const ORDER_TABLES = ['order', 'outbox', 'listed'] as const;
+
 /** Parts that are equal keep their identity, so a selector redraws only for a real change. */
 function update<State extends object>(store: StoreApi<State>, part: Partial<State>): void {
   store.setState((state) => replaceEqualDeep(state, { ...state, ...part }), true);
@@ -28,11 +30,13 @@ export function createSessionStores(local: LocalData, me: Me): SessionStores {
     outbox: createStore<OutboxState>(() => ({ ...outboxStateOf(first), uploading: {} })),
     duty: createStore<DutyState>(() => ({ ...dutyStateOf(first), access: null })),
   };
-  local.onChange((data) => {
+  local.onChange((data, before) => {
     // Once signed out there is none; the screens keep the last until they are gone.
     const current = data.me.get(ONLY);
     if (current) update(stores.me, current);
-    stores.orders.setState((before) => ordersStateOf(data, before), true);
+    // A draft is saved at every keystroke, which must not cost a pass over all the orders.
+    const ordersChanged = ORDER_TABLES.some((table) => data[table] !== before[table]);
+    if (ordersChanged) stores.orders.setState((state) => ordersStateOf(data, state), true);
     update<OutboxState>(stores.outbox, outboxStateOf(data));
     update<DutyState>(stores.duty, dutyStateOf(data));
   });

@@ -32,7 +32,7 @@ export interface Session extends SessionStores, OrderActions {
   refresh(): Promise<boolean>;
   /** To be called after asking for a location permission. */
   recheckLocation(): Promise<void>;
-  /** Takes an `attention` id or an `unreadable` key. */
+  /** Takes an `attention` id, a begun bill's order id or an `unreadable` key. */
   dismiss(idOrKey: string): Promise<Saved>;
   /** Needs the network. A wrong current password is `invalid_credentials`. */
   changePassword(current: string, next: string): Promise<Reply<unknown>>;

@@ -289,3 +289,40 @@ for (const change of ['cancel', 'assign']) {
     expect(bills).toMatchObject([{ total_cents: 12_000, photos: [{ position: 1 }] }]);
   });
 }
+
+for (const [change, ending] of [
+  ['cancel', 'sent'],
+  ['assign', 'sent'],
+  ['assign', 'deleted'],
+]) {
+  test(`a bill begun and closed before dispatch does "${change}" can be ${ending}`, async ({
+    scene,
+    app,
+    firm,
+  }) => {
+    const order = await openSettlement(scene);
+    await fillBill(app);
+    await app.tap('button', 'Back');
+    const body = change === 'assign' ? { technician_id: (await firm.hire()).id } : {};
+    await firm.console('POST', `/orders/${order.id}/${change}`, body);
+    if (change === 'assign') {
+      await app.tap('button', 'Back to orders');
+      await app.tap('button', 'Sync: 1 needs attention');
+    }
+    await app.sees('You had begun a bill. If the customer paid, send it to dispatch.');
+
+    if (ending === 'deleted') {
+      await app.tap('button', 'Delete bill');
+      await app.sees('Everything is sent');
+      expect(await app.storedText()).not.toContain('"lines"');
+      return;
+    }
+    await app.tap('button', 'Open bill');
+    await app.tap('button', 'Send to dispatch');
+    await app.sees('Dispatch has your bill and photos, and will decide.');
+    await app.seesNo('Open bill');
+    const { settlements } = await firm.console('GET', '/unapplied-settlements');
+    const bills = settlements.filter(({ order_id }) => order_id === order.id);
+    expect(bills).toMatchObject([{ total_cents: 12_000, photos: [{ position: 1 }] }]);
+  });
+}

@@ -11,9 +11,9 @@ import type { Context } from '../context.ts';
 import { atEndOf, stepsOf } from '../outbox/outbox-item.ts';
 import type { StoredPhoto } from '../ports.ts';
 import type { NOT_SAVED } from '../stored/local-data.ts';
-import type { Snapshot } from '../stored/tables.ts';
 import type { Draft } from './draft.ts';
 import { withQueuedSteps } from './order-views.ts';
+import { hasStrandedBill } from './stranded-bills.ts';
 
 type WithoutTap<S> = S extends Step ? Pick<S, 'type' | 'payload'> : never;
 export type Transition = Exclude<WithoutTap<Step>, { type: 'settle' }>;
@@ -52,19 +52,6 @@ export function visitChecksum({ address, appointment_at }: Order): number {
     sum = (Math.imul(sum, 0x01000193) + (character.codePointAt(0) ?? 0)) | 0;
   }
   return sum;
-}
-
-function hasStrandedBill(data: Snapshot, orderId: string): boolean {
-  const { order, listed, draft, outbox, attention } = data;
-  const held = order.get(orderId);
-  const outOfReach = held ? held.status === 'cancelled' : listed.size > 0;
-  const stopped = [...attention.values()].filter((entry) => entry.order?.id === orderId);
-  const steps = [
-    ...stepsOf(outbox, orderId).map(({ body }) => body),
-    ...stopped.flatMap((entry) => entry.steps),
-  ];
-  const submitted = steps.some(({ type }) => type === 'settle');
-  return outOfReach && !!draft.get(orderId)?.lines.length && !submitted;
 }
 
 export function createOrderActions({ ports, clock, local, track }: Context): OrderActions {

@@ -1,4 +1,5 @@
 import { isUnfinished } from '@field-repair/core';
+import { begunBillsOf, type BegunBill } from '../orders/stranded-bills.ts';
 import type { Edit } from '../stored/edit.ts';
 import type { Snapshot } from '../stored/tables.ts';
 import type { Attention } from './attention.ts';
@@ -10,6 +11,8 @@ export interface OutboxState {
   ping_count: number;
   /** Newest first. A stopped settlement is on its way while `actions` holds its step's id. */
   attention: readonly Attention[];
+  /** Not yet submitted when their orders were taken away. */
+  begun_bills: readonly BegunBill[];
   /** Stored work that is damaged or from a newer app. It is never sent, and blocks nothing. */
   unreadable: readonly { key: string; text: string }[];
   /** By item: how far the photo now on its way has got, from 0 to 1. */
@@ -24,12 +27,15 @@ export function outboxStateOf(data: Snapshot): Omit<OutboxState, 'uploading'> {
     attention: [...data.attention.values()].sort(
       (a, b) => Date.parse(b.stopped_at) - Date.parse(a.stopped_at),
     ),
+    begun_bills: begunBillsOf(data),
     unreadable: Array.from(data.unreadable, ([key, text]) => ({ key, text })),
   };
 }
 
-/** Takes an entry or an unreadable item off Needs attention. An unapplied settlement still goes. */
+/** Takes something off Needs attention. An unapplied settlement still goes; a begun bill is deleted. */
 export function dismiss(edit: Edit, idOrKey: string): void {
+  const isBegunBill = begunBillsOf(edit.data).some(({ order_id }) => order_id === idOrKey);
+  if (isBegunBill) edit.remove('draft', idOrKey);
   const entry = edit.data.attention.get(idOrKey);
   edit.remove('attention', idOrKey);
   edit.removeUnreadable(idOrKey);

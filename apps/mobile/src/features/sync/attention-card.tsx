@@ -6,7 +6,6 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-
 import { Button } from '../../ui/button.tsx';
 import { Docket, TearLine } from '../../ui/docket.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
@@ -27,10 +26,10 @@ export const stopReasons: Record<StopReason, MessageDescriptor> = {
   settlement_undelivered: msg`This bill could not be delivered. Give dispatch the amount yourself.`,
 };
 
-function DismissButton({ id }: { id: string }): ReactElement {
+export function DismissButton({ id, label }: { id: string; label?: string }): ReactElement {
   const { t } = useLingui();
   const session = useSession();
-  return <Button grow label={t`Dismiss`} onPress={() => reportTap(session.dismiss(id))} />;
+  return <Button grow label={label ?? t`Dismiss`} onPress={() => reportTap(session.dismiss(id))} />;
 }
 
 export function AttentionCard({ entry }: { entry: Attention }): ReactElement {

@@ -14,7 +14,10 @@ import { useSession } from '../session/session.ts';
 export function SyncLine(): ReactElement {
   const { t } = useLingui();
   const { outbox, connection } = useSession();
-  const stopped = useStore(outbox, (state) => state.attention.length + state.unreadable.length);
+  const stopped = useStore(
+    outbox,
+    (state) => state.attention.length + state.begun_bills.length + state.unreadable.length,
+  );
   const waiting = useStore(outbox, (state) => state.actions.length);
   const reachable = useStore(connection, (state) => state.reachable);
 

@@ -13,6 +13,7 @@ import { useSession } from '../session/session.ts';
 import { useFormats } from '../words/formats.tsx';
 import { joined, stepNames } from '../words/order-words.ts';
 import { AttentionCard, UnreadableCard } from './attention-card.tsx';
+import { BegunBillCard } from './begun-bill-card.tsx';
 import { UploadProgress } from './upload-progress.tsx';
 import { useRefresh } from './use-refresh.ts';
 
@@ -42,12 +43,13 @@ export function SyncScreen(): ReactElement {
   const { outbox, connection } = useSession();
   const actions = useStore(outbox, (state) => state.actions);
   const attention = useStore(outbox, (state) => state.attention);
+  const begunBills = useStore(outbox, (state) => state.begun_bills);
   const unreadable = useStore(outbox, (state) => state.unreadable);
   const pings = useStore(outbox, (state) => state.ping_count);
   const reachable = useStore(connection, (state) => state.reachable);
   const { refreshing, refresh } = useRefresh();
   const waiting = actions.length + pings > 0;
-  const stopped = attention.length + unreadable.length > 0;
+  const stopped = attention.length + begunBills.length + unreadable.length > 0;
 
   return (
     <Screen
@@ -73,6 +75,9 @@ export function SyncScreen(): ReactElement {
         <Section title={t`Needs attention`}>
           {attention.map((entry) => (
             <AttentionCard key={entry.id} entry={entry} />
+          ))}
+          {begunBills.map((bill) => (
+            <BegunBillCard key={bill.order_id} bill={bill} />
           ))}
           {unreadable.map((item) => (
             <UnreadableCard key={item.key} item={item} />
