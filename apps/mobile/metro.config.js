@@ -8,6 +8,13 @@ const config = getDefaultConfig(__dirname);
 config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo');
 config.resolver.sourceExts.push('po');
 
+// On the web a module is run when first used, so that the first screen waits only for its own.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, options, ...rest) => {
+  const { transform, ...others } = await getTransformOptions(entries, options, ...rest);
+  return { ...others, transform: { ...transform, inlineRequires: options.platform === 'web' } };
+};
+
 // Metro's cache does not know that this value is written into the code.
 config.cacheVersion = `server=${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`;
 

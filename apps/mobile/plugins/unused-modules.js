@@ -21,9 +21,16 @@ const onTheWeb = {
 // Lingui compiles messages as the app runs in development only.
 const inProduction = { '@lingui/message-utils': /\/compileMessage\./ };
 
+// The web has navigators of its own. Only the router's development overlays need these.
+const inWebProduction = {
+  'expo-router':
+    /\/build\/(?:react-navigation\/(?:bottom-tabs|elements|native-stack)|layouts\/stack-utils)\//,
+};
+
 exports.isUnused = (path, { platform, dev }) => {
-  const unused = { ...everywhere, ...(platform === 'web' && onTheWeb), ...(!dev && inProduction) };
-  return Object.entries(unused).some(
-    ([library, files]) => path.includes(`/node_modules/${library}/`) && files.test(path),
-  );
+  const web = platform === 'web';
+  const lists = [everywhere, web && onTheWeb, !dev && inProduction, web && !dev && inWebProduction];
+  return lists
+    .flatMap((list) => Object.entries(list || {}))
+    .some(([library, files]) => path.includes(`/node_modules/${library}/`) && files.test(path));
 };

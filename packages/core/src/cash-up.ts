@@ -1,4 +1,4 @@
-import { dayBounds, type LocalDate } from './company-time.ts';
+import { dayBounds, toIso, type LocalDate } from './company-time.ts';
 import { MINUTE_MS } from './limits.ts';
 import type { Order } from './wire/order.ts';
 import type { PaidMethod } from './wire/payment.ts';
@@ -19,9 +19,9 @@ export function cashUp<T extends Order>(
   date: LocalDate,
   timeZone: string,
 ): CashUp<T> {
-  const { from, to } = dayBounds(date, timeZone);
-  const isThatDay = (at: string | null): boolean =>
-    at !== null && Date.parse(at) >= from && Date.parse(at) < to;
+  const bounds = dayBounds(date, timeZone);
+  const [from, to] = [toIso(bounds.from), toIso(bounds.to)];
+  const isThatDay = (at: string | null): boolean => at !== null && at >= from && at < to;
   const settled = orders.filter((order) => isThatDay(order.settled_at));
   const collected_later = orders.filter((order) => isThatDay(order.collected_at));
 

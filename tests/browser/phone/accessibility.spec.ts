@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { openOrder, signIn } from '../../acceptance/steps.ts';
 import { expect, test } from './fixtures.ts';
 import { tours } from './tour.ts';
 
@@ -64,3 +65,27 @@ for (const [name, tour] of Object.entries(tours)) {
     );
   });
 }
+
+test('the keyboard and the screen reader reach only the screen in front', async ({
+  page,
+  app,
+  firm,
+  technician,
+}) => {
+  const order = await firm.assign(technician);
+  await signIn(app, technician);
+  // Drawn ahead of its first visit, behind Orders.
+  await expect(page.getByText('Change password')).toBeAttached();
+  await openOrder(app, order);
+  await expect(page.getByRole('tab')).toHaveCount(0);
+
+  const reached = new Set<string>();
+  for (let press = 0; press < 20; press++) {
+    await page.keyboard.press('Tab');
+    reached.add(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached).toContain('Accept');
+  expect([...reached].filter((name) => /^(?:Search|Today|On duty|Sign out)$/.test(name))).toEqual(
+    [],
+  );
+});

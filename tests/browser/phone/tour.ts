@@ -151,8 +151,9 @@ export const tours: Record<string, (tour: Tour) => Promise<void>> = {
     await visit('order-settled');
     await app.tap('button', 'Mark as collected');
     await visit('collect');
-    await breakDrawing(app);
     await app.tap('button', 'Close');
+    await breakDrawing(app);
+    await app.tap('button', 'Mark as collected');
     await app.sees('The app ran into a problem');
     await visit('crash');
   },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements.tsx';
 import { Icon, type IconName } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text, useLargeText } from './text.tsx';
@@ -99,9 +99,9 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactElem
       onPress={() => onChange(!checked)}
       style={styles.checkbox}
     >
-      <View style={[styles.box, checked && styles.ticked]}>
+      <Box style={[styles.box, checked && styles.ticked]}>
         {checked && <Icon name="check" color="onCarbon" size="smallIcon" />}
-      </View>
+      </Box>
       <Text grow>{label}</Text>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { BoxProps } from './element-props.ts';
+import { Box } from './elements.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { themedStyles } from './theme.tsx';
@@ -8,7 +9,7 @@ import { radius, size, space, type Space } from './tokens.ts';
 const NOTCH = 14;
 
 /** A sheet of paper on the board. */
-export function Docket({ style, ...rest }: ViewProps & { gap?: Space; pad?: Space }): ReactElement {
+export function Docket({ style, ...rest }: BoxProps & { gap?: Space; pad?: Space }): ReactElement {
   return <Column {...rest} style={[useStyles().docket, style]} />;
 }
 
@@ -16,19 +17,19 @@ export function Docket({ style, ...rest }: ViewProps & { gap?: Space; pad?: Spac
 export const TearLine = memo(function TearLine(): ReactElement {
   const styles = useStyles();
   return (
-    <View>
+    <Box style={styles.tear}>
       {/* Phones dash a border only when all four sides have it, so three are clipped away. */}
-      <View style={styles.perforationWindow}>
-        <View style={styles.perforation} />
-      </View>
-      <View style={[styles.notch, styles.left]} />
-      <View style={[styles.notch, styles.right]} />
-    </View>
+      <Box style={styles.perforationWindow}>
+        <Box style={styles.perforation} />
+      </Box>
+      <Box style={[styles.notch, styles.left]} />
+      <Box style={[styles.notch, styles.right]} />
+    </Box>
   );
 });
 
 export function Rule(): ReactElement {
-  return <View style={useStyles().rule} />;
+  return <Box style={useStyles().rule} />;
 }
 
 interface SectionProps {
@@ -54,6 +55,7 @@ export function Section({ title, aside, children }: SectionProps): ReactElement 
 
 const useStyles = themedStyles((colors) => ({
   docket: { backgroundColor: colors.sheet, borderRadius: radius.paper, overflow: 'hidden' },
+  tear: { position: 'relative' },
   perforationWindow: { height: size.outline, marginHorizontal: space.md, overflow: 'hidden' },
   perforation: {
     height: space.sm,

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from './elements.tsx';
 import { useColors } from './theme.tsx';
 import { size as sizes, type ColorName } from './tokens.ts';
 

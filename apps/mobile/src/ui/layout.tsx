@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import type { BoxProps } from './element-props.ts';
+import { Box } from './elements.tsx';
 import { space, type Space } from './tokens.ts';
 
-interface LayoutProps extends ViewProps {
+interface LayoutProps extends BoxProps {
   gap?: Space;
   pad?: Space;
   /** Takes the room that is left in its parent. */
@@ -18,7 +20,7 @@ export function Column({
   ...rest
 }: LayoutProps & { center?: boolean }): ReactElement {
   const spacing = [gap && gaps[gap], pad && pads[pad]];
-  return <View {...rest} style={[spacing, grow && styles.grow, center && styles.center, style]} />;
+  return <Box {...rest} style={[spacing, grow && styles.grow, center && styles.center, style]} />;
 }
 
 interface RowProps extends LayoutProps {

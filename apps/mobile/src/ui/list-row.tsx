@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements.tsx';
 import { Icon, type IconName } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -43,7 +44,7 @@ export function ListRow(props: ListRowProps): ReactElement {
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <Box style={styles.row}>{content}</Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from './elements.tsx';
 import { themedStyles } from './theme.tsx';
 import { radius, space } from './tokens.ts';
 
@@ -13,7 +13,7 @@ export function ProgressBar({
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -22,8 +22,8 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.done, { width: `${percent}%` }]} />
-    </View>
+      <Box style={[styles.done, { width: `${percent}%` }]} />
+    </Box>
   );
 }
 

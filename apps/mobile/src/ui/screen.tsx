@@ -2,9 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button.tsx';
+import { Box } from './elements.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text, useLargeText } from './text.tsx';
 import { themedStyles } from './theme.tsx';
@@ -19,10 +20,10 @@ export function goBack(): void {
 /** The band at the top of every screen, under the status bar. */
 export function Binding({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View style={[useStyles().binding, { paddingTop: useSafeAreaInsets().top }]}>
+    <Box style={[useStyles().binding, { paddingTop: useSafeAreaInsets().top }]}>
       <StatusBar style="light" />
       {children}
-    </View>
+    </Box>
   );
 }
 

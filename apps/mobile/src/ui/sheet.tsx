@@ -1,25 +1,21 @@
 import { useLingui } from '@lingui/react/macro';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
-  Animated,
-  Easing,
   Keyboard,
   KeyboardAvoidingView,
   Modal,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button.tsx';
+import { RisingBox } from './elements.tsx';
 import { Column, Row } from './layout.tsx';
 import { isSecondTap } from './second-tap.ts';
 import { Text } from './text.tsx';
 import { themedStyles } from './theme.tsx';
 import { radius, size, space } from './tokens.ts';
-
-const RISE = { toValue: 0, duration: 140, easing: Easing.out(Easing.cubic) };
 
 interface OverlayProps {
   label: string;
@@ -57,13 +53,6 @@ export function Sheet({ title, onClose, holdOpen, footer, children }: SheetProps
   const { t } = useLingui();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(size.textArea));
-  useEffect(() => {
-    const rise = Animated.timing(translateY, { ...RISE, useNativeDriver: Platform.OS !== 'web' });
-    rise.start();
-    return () => rise.stop();
-  }, [translateY]);
-
   return (
     <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
@@ -77,9 +66,7 @@ export function Sheet({ title, onClose, holdOpen, footer, children }: SheetProps
           onPress={(event) => isSecondTap(event) || holdOpen || onClose()}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View
-          style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
-        >
+        <RisingBox style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <Row style={styles.title}>
             <Text role="heading" variant="heading" grow>
               {title}
@@ -98,7 +85,7 @@ export function Sheet({ title, onClose, holdOpen, footer, children }: SheetProps
               {footer}
             </Column>
           )}
-        </Animated.View>
+        </RisingBox>
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -107,6 +94,7 @@ export function Sheet({ title, onClose, holdOpen, footer, children }: SheetProps
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
+    position: 'relative',
     flexShrink: 1,
     width: '100%',
     maxWidth: size.column,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './elements.tsx';
 import { Text } from './text.tsx';
 import { useColors } from './theme.tsx';
 import { radius, size, space, type ColorName, type Tone } from './tokens.ts';
@@ -7,18 +8,18 @@ import { radius, size, space, type ColorName, type Tone } from './tokens.ts';
 export function Stamp(props: { label: string; tone: Tone; large?: boolean }): ReactElement {
   const borderColor = useColors()[props.tone];
   return (
-    <View style={[styles.stamp, props.large && styles.large, { borderColor }]}>
+    <Box style={[styles.stamp, props.large && styles.large, { borderColor }]}>
       <Text variant={props.large ? 'body' : 'small'} color={props.tone} style={styles.word}>
         {props.label}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 /** Always beside words that say the same. */
 export function Dot({ color, hollow }: { color: ColorName; hollow?: boolean }): ReactElement {
   const ink = useColors()[color];
-  return <View style={[styles.dot, { borderColor: ink }, !hollow && { backgroundColor: ink }]} />;
+  return <Box style={[styles.dot, { borderColor: ink }, !hollow && { backgroundColor: ink }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
-import {
-  Platform,
-  Text as NativeText,
-  StyleSheet,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 import { scaledFont, useTextScale } from '../platform/text-scale.ts';
+import type { WordsProps } from './element-props.ts';
+import { Words } from './elements.tsx';
 import { themedStyles } from './theme.tsx';
 import { type, type ColorName, type TextVariant } from './tokens.ts';
 
@@ -19,7 +15,7 @@ const MAX_SCALE: Record<TextVariant, number> = {
   small: 2,
 };
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   variant?: TextVariant;
   color?: ColorName;
   strong?: boolean;
@@ -55,7 +51,7 @@ export function Text({
   ...rest
 }: TextProps): ReactElement {
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={maxScale}
       {...rest}
       style={[

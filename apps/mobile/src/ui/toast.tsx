@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { IconButton } from './button.tsx';
+import { Box } from './elements.tsx';
 import { Icon, type IconName } from './icon.tsx';
 import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
@@ -72,7 +73,7 @@ export function ToastHost(): ReactElement | null {
           {words}
         </Touchable>
       ) : (
-        <View style={styles.words}>{words}</View>
+        <Box style={styles.words}>{words}</Box>
       )}
       <IconButton icon="close" color={tone} label={t`Hide message`} onPress={hideToast} />
     </Row>

@@ -82,6 +82,10 @@ export const size = {
   column: 640,
 } as const;
 
+export const PRESSED_OPACITY = 0.65;
+
+export const motion = { riseFrom: 96, riseMs: 140 } as const;
+
 export const type = {
   figure: { fontSize: 36, lineHeight: 44, fontWeight: '700' },
   title: { fontSize: 24, lineHeight: 32, fontWeight: '700' },

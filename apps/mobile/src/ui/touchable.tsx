@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { TargetProps } from './element-props.ts';
+import { Target } from './elements.tsx';
 import { isSecondTap } from './second-tap.ts';
 import { size } from './tokens.ts';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<TargetProps, 'onPress'> {
   onPress: () => unknown;
   /** For steppers and suggestions, where quick taps are each meant. */
   repeatable?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /**
@@ -22,24 +17,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
  */
 export function Touchable({ onPress, repeatable, style, ...rest }: TouchableProps): ReactElement {
   return (
-    <Pressable
+    <Target
       role="button"
       {...rest}
       onPress={(event) => {
         if (!isSecondTap(event) || repeatable) onPress();
       }}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        rest.disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, rest.disabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, minWidth: size.target },
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

@@ -1,7 +1,7 @@
 import type { DutySwitch } from '@field-repair/client';
 import { dayBounds, toIso } from '@field-repair/core';
-import { useStore } from 'zustand';
 import { useCompany, useSession } from '../session/session.ts';
+import { useInFront } from '../session/use-in-front.ts';
 import { useFormats } from '../words/formats.tsx';
 
 export interface Shift {
@@ -22,6 +22,6 @@ function shiftsSince(history: readonly DutySwitch[], start: string): Shift[] {
 
 /** The stretches on duty that reach into today, earliest first. */
 export function useShiftsToday(): Shift[] {
-  const history = useStore(useSession().duty, (duty) => duty.history);
+  const history = useInFront(useSession().duty, (duty) => duty.history);
   return shiftsSince(history, toIso(dayBounds(useFormats().today, useCompany().timezone).from));
 }

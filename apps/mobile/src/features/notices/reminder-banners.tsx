@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Banner } from '../../ui/banner.tsx';
 import { useByClock, useCompany, useSession } from '../session/session.ts';
-import { useOrdersInFront } from '../session/use-orders-in-front.ts';
+import { useOrdersInFront } from '../session/use-in-front.ts';
 import { reportTap } from '../words/failure-words.ts';
 import { reminderWords } from './notice-words.ts';
 

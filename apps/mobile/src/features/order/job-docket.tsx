@@ -1,5 +1,6 @@
 import type { OrderView } from '@field-repair/client';
-import { dialNumber, isUnfinished } from '@field-repair/core';
+import { dialNumber, isUnfinished, type Order } from '@field-repair/core';
+import type { Destination } from '@field-repair/core/places/maps-apps';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
@@ -39,11 +40,11 @@ function Copyable(props: { text: string; label: string; onPress?: () => unknown 
 
 const tappableText = { flexShrink: 1, justifyContent: 'center' } as const;
 
-/** When, what, who and where, in the order that a technician asks. */
-export const JobDocket = memo(function JobDocket({ order }: { order: OrderView }): ReactElement {
+type CustomerProps = Destination & Pick<Order, 'customer_name' | 'customer_phone'>;
+
+/** Takes plain values, so that a step on the order does not redraw it. */
+const Customer = memo(function Customer(order: CustomerProps): ReactElement {
   const { t } = useLingui();
-  const { when } = useFormats();
-  const first = useHeldOrder(order.follow_up_of ?? '');
   const digits = dialNumber(order.customer_phone);
   const dial = digits
     ? async (): Promise<void> => {
@@ -51,6 +52,28 @@ export const JobDocket = memo(function JobDocket({ order }: { order: OrderView }
         showToast({ tone: 'red', icon: 'phone', message: t`This device cannot make calls` });
       }
     : undefined;
+  return (
+    <Column pad="lg">
+      <Text selectable variant="heading">
+        {order.customer_name}
+      </Text>
+      <Copyable text={order.customer_phone} label={t`Copy phone number`} onPress={dial} />
+      <Column gap="md">
+        <Copyable text={order.address} label={t`Copy address`} />
+        <Row wrap>
+          {dial && <Button grow icon="phone" label={t`Call`} onPress={dial} />}
+          <NavigateButton destination={order} />
+        </Row>
+      </Column>
+    </Column>
+  );
+});
+
+/** When, what, who and where, in the order that a technician asks. */
+export const JobDocket = memo(function JobDocket({ order }: { order: OrderView }): ReactElement {
+  const { t } = useLingui();
+  const { when } = useFormats();
+  const first = useHeldOrder(order.follow_up_of ?? '');
   return (
     <Docket>
       <Column pad="lg" gap="xs">
@@ -84,19 +107,14 @@ export const JobDocket = memo(function JobDocket({ order }: { order: OrderView }
         />
       )}
       <Rule />
-      <Column pad="lg">
-        <Text selectable variant="heading">
-          {order.customer_name}
-        </Text>
-        <Copyable text={order.customer_phone} label={t`Copy phone number`} onPress={dial} />
-        <Column gap="md">
-          <Copyable text={order.address} label={t`Copy address`} />
-          <Row wrap>
-            {dial && <Button grow icon="phone" label={t`Call`} onPress={dial} />}
-            <NavigateButton destination={order} />
-          </Row>
-        </Column>
-      </Column>
+      <Customer
+        customer_name={order.customer_name}
+        customer_phone={order.customer_phone}
+        address={order.address}
+        lat={order.lat}
+        lng={order.lng}
+        place_approximate={order.place_approximate}
+      />
       <BelowTheFold>
         <PlaceMap order={order} />
       </BelowTheFold>

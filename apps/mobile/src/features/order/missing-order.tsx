@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { Screen, TitleBar } from '../../ui/screen.tsx';
@@ -8,14 +8,18 @@ import { Spinner } from '../../ui/spinner.tsx';
 import { ChangedBanner } from '../notices/changed-banner.tsx';
 import type { RoutedOrder } from './use-order.ts';
 
-export function OrderHeader({ title, orderId }: { title: string; orderId: string }): ReactElement {
+export const OrderHeader = memo(function OrderHeader(props: {
+  title: string;
+  orderId: string;
+}): ReactElement {
+  const { title, orderId } = props;
   return (
     <>
       <TitleBar title={title} />
       <ChangedBanner orderId={orderId} />
     </>
   );
-}
+});
 
 export function MissingOrder({ id, lack, retry }: RoutedOrder): ReactElement {
   const { t } = useLingui();

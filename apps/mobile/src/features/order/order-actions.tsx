@@ -1,5 +1,5 @@
 import type { OrderView } from '@field-repair/client';
-import { isOutstanding, type StepType } from '@field-repair/core';
+import { isOutstanding } from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,8 +8,7 @@ import { Row } from '../../ui/layout.tsx';
 import { useSession } from '../session/session.ts';
 import { reportTap } from '../words/failure-words.ts';
 import { stepNames } from '../words/order-words.ts';
-
-export type SheetStep = Exclude<StepType, 'start' | 'settle'>;
+import type { SheetStep } from './order-sheets.tsx';
 
 interface Action {
   label: string;

@@ -7,8 +7,9 @@ import {
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useRef } from 'react';
+import { useIsDrawn } from '../../ui/below-the-fold.tsx';
 import { useSession } from '../session/session.ts';
-import { useOrdersInFront } from '../session/use-orders-in-front.ts';
+import { useOrdersInFront } from '../session/use-in-front.ts';
 
 export interface RoutedOrder {
   id: string;
@@ -29,6 +30,7 @@ export function useRoutedOrder(): RoutedOrder {
   const { data, failureReason, refetch } = useQuery({
     ...useSession().queries.history(id),
     enabled: !taken,
+    subscribed: useIsDrawn(),
   });
   const fetched = useMemo(() => (data?.order ? withQueuedSteps(data.order) : undefined), [data]);
   const code = failureReason instanceof RequestError ? failureReason.failure.code : null;

@@ -1,6 +1,5 @@
 import type { OrderView } from '@field-repair/client';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { space } from '../../ui/tokens.ts';
 import { OrderRow } from './order-row.tsx';
@@ -18,15 +17,7 @@ const staysAtTop = { disabled: true };
 const AHEAD = 120;
 const content = { paddingBottom: space.xl };
 
-/** While covered it is left as it was, so that a tap on an order redraws no list behind it. */
-export function OrderList(props: OrderListProps): ReactElement | null {
-  const inFront = useIsFocused();
-  const list = useRef<ReactElement>(null);
-  if (inFront) list.current = <Rows {...props} />;
-  return list.current;
-}
-
-function Rows({ listKey, ...props }: OrderListProps): ReactElement {
+export function OrderList({ listKey, ...props }: OrderListProps): ReactElement {
   const list = useRef<FlashListRef<OrderView>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   return (

@@ -1,6 +1,5 @@
 import { byTab, HOUR_MS, type Tab } from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
-
 import { router } from 'expo-router';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,8 +18,8 @@ import { DutyToggle } from '../duty/duty-toggle.tsx';
 import { SharingLine } from '../duty/sharing-line.tsx';
 import { LocationBanner } from '../location/location-banner.tsx';
 import { ReminderBanners } from '../notices/reminder-banners.tsx';
-import { useByClock, useHeldOrder, useSession } from '../session/session.ts';
-import { useOrdersInFront } from '../session/use-orders-in-front.ts';
+import { useByClock, useSession } from '../session/session.ts';
+import { useInFront, useOrdersInFront } from '../session/use-in-front.ts';
 import { SyncLine } from '../sync/sync-line.tsx';
 import { useRefresh } from '../sync/use-refresh.ts';
 import { useFormats, ZoneNote } from '../words/formats.tsx';
@@ -31,7 +30,8 @@ import { showTab, useOrdersTab } from './orders-tab.ts';
 function ReceiptOffer(): ReactElement | null {
   const { t } = useLingui();
   const { money } = useFormats();
-  const order = useHeldOrder(useOrdersTab((state) => state.justSettled) ?? '');
+  const id = useInFront(useOrdersTab, (state) => state.justSettled);
+  const order = useOrdersInFront(({ byId }) => byId.get(id ?? ''));
   if (order?.status !== 'settled') return null;
   return (
     <Banner
@@ -106,7 +106,7 @@ export function OrdersScreen(): ReactElement {
   const all = useOrdersInFront((orders) => orders.all);
   const hour = useByClock((now) => now - (now % HOUR_MS));
   const lists = useMemo(() => byTab(all, hour), [all, hour]);
-  const tab = useOrdersTab((state) => state.tab);
+  const tab = useInFront(useOrdersTab, (state) => state.tab);
 
   const { refreshing, refresh } = useRefresh();
 

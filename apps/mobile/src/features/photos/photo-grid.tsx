@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/button.tsx';
+import { Box } from '../../ui/elements.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Spinner } from '../../ui/spinner.tsx';
 import { themedStyles } from '../../ui/theme.tsx';
@@ -35,42 +36,44 @@ export function PhotoGrid({ photos, preparing = 0, onRemove }: PhotoGridProps): 
   const styles = useStyles();
   const [viewing, setViewing] = useState<number | null>(null);
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {photos.map((photo, index) => {
         const n = index + 1;
         return (
-          <View key={photo.key} style={styles.cell}>
+          <Box key={photo.key} style={styles.cell}>
             <Thumbnail photo={photo} label={t`View photo ${n}`} onPress={() => setViewing(index)} />
             {onRemove && (
-              <View style={styles.corner}>
-                <View style={styles.badge} />
+              <Box style={styles.corner}>
+                <Box style={styles.badge} />
                 <IconButton
                   icon="close"
                   color="onBinding"
                   label={t`Remove photo ${n}`}
                   onPress={() => onRemove(index)}
+                  style={styles.remove}
                 />
-              </View>
+              </Box>
             )}
-          </View>
+          </Box>
         );
       })}
       {Array.from({ length: preparing }, (_, index) => (
-        <View key={index} style={styles.cell}>
-          <View style={styles.thumbnail}>
+        <Box key={index} style={styles.cell}>
+          <Box style={styles.thumbnail}>
             <Spinner label={t`Preparing a photo`} />
-          </View>
-        </View>
+          </Box>
+        </Box>
       ))}
       {viewing !== null && <PhotoViewer photos={photos} index={viewing} onChange={setViewing} />}
-    </View>
+    </Box>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { width: '33.33%', padding: space.xs },
+  cell: { position: 'relative', width: '33.33%', padding: space.xs },
   thumbnail: {
+    position: 'relative',
     aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
@@ -79,6 +82,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.rule,
   },
   corner: { position: 'absolute', top: 0, right: 0 },
+  remove: { position: 'relative' },
   badge: {
     position: 'absolute',
     inset: space.sm,

@@ -1,5 +1,6 @@
 import { foldForSearch, searchTerms, type PriceList } from '@field-repair/core';
 import { useQuery } from '@tanstack/react-query';
+import { useIsDrawn } from '../../ui/below-the-fold.tsx';
 import { useSession } from '../session/session.ts';
 
 export interface Suggestion {
@@ -25,8 +26,15 @@ function suggestionsOf({ items, recent }: PriceList): Suggestion[] {
 
 const NONE: Suggestion[] = [];
 
+/** Several parts of the form read the same list. */
+const made = new WeakMap<PriceList, Suggestion[]>();
+
 export function useSuggestions(): Suggestion[] {
-  return useQuery({ ...useSession().queries.priceList(), select: suggestionsOf }).data ?? NONE;
+  const { data } = useQuery({ ...useSession().queries.priceList(), subscribed: useIsDrawn() });
+  if (!data) return NONE;
+  const suggestions = made.get(data) ?? suggestionsOf(data);
+  made.set(data, suggestions);
+  return suggestions;
 }
 
 export function matching(suggestions: readonly Suggestion[], typed: string): Suggestion[] {

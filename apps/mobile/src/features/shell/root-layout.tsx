@@ -1,8 +1,9 @@
-import { Redirect, Stack } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { phone } from '../../platform/phone.ts';
 import { hideSplash } from '../../platform/splash.ts';
+import { StackedScreens } from '../../ui/navigators.tsx';
 import { languageReady } from '../boot.ts';
 import { Frame } from './frame.tsx';
 
@@ -18,14 +19,7 @@ export function RootLayout(): ReactElement | null {
   if (!ready) return null;
   return (
     <Frame>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-        <Stack.Protected guard={signedIn}>
-          <Stack.Screen name="(work)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!signedIn}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
-      </Stack>
+      <StackedScreens fade guards={{ '(work)': signedIn, 'sign-in': !signedIn }} />
     </Frame>
   );
 }

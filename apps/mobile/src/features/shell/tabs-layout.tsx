@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
-import { pageLayout } from '../../ui/page.tsx';
+import { TabbedScreens } from '../../ui/navigators.tsx';
 import { BottomTabs } from '../../ui/tabs.tsx';
 
 export function TabsLayout(): ReactElement {
@@ -12,20 +11,9 @@ export function TabsLayout(): ReactElement {
     { key: 'profile', label: t`Profile`, icon: 'person' },
   ] as const;
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={pageLayout}
-      tabBar={({ state, navigation }) => (
-        <BottomTabs<string>
-          tabs={tabs}
-          current={state.routes[state.index]?.name ?? 'index'}
-          onChange={(name) => navigation.navigate(name)}
-        />
-      )}
-    >
-      {tabs.map(({ key }) => (
-        <Tabs.Screen key={key} name={key} />
-      ))}
-    </Tabs>
+    <TabbedScreens
+      names={tabs.map(({ key }) => key)}
+      bar={(current, open) => <BottomTabs<string> tabs={tabs} current={current} onChange={open} />}
+    />
   );
 }

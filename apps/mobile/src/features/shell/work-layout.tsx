@@ -1,11 +1,9 @@
 import type { Session } from '@field-repair/client';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { phone } from '../../platform/phone.ts';
-import { pageLayout, pagePresentation } from '../../ui/page.tsx';
-import { useColors } from '../../ui/theme.tsx';
+import { StackedScreens } from '../../ui/navigators.tsx';
 import { ToastHost } from '../../ui/toast.tsx';
 import { ConsentGate } from '../location/consent-screen.tsx';
 import { useNotices } from '../notices/use-notices.ts';
@@ -26,21 +24,13 @@ function Listeners({ session }: { session: Session }): ReactElement {
 /** Everything behind Sign-in. Nothing on screen outlives the technician whose session it showed. */
 export function WorkLayout(): ReactElement | null {
   const session = useStore(phone.state, (state) => state.session);
-  const backgroundColor = useColors().board;
   if (!session) return null;
   return (
     <SessionContext key={session.me.getState().technician.id} value={session}>
       <QueryClientProvider client={session.queryClient}>
         <FormatsProvider>
           <ConsentGate>
-            <Stack
-              screenLayout={pageLayout}
-              screenOptions={{
-                headerShown: false,
-                presentation: pagePresentation,
-                contentStyle: { backgroundColor },
-              }}
-            />
+            <StackedScreens />
             <Listeners session={session} />
           </ConsentGate>
         </FormatsProvider>

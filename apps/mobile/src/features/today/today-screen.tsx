@@ -9,7 +9,7 @@ import { Screen, TitleBar } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { OrderLines } from '../bill/order-lines.tsx';
 import { useCompany } from '../session/session.ts';
-import { useOrdersInFront } from '../session/use-orders-in-front.ts';
+import { useOrdersInFront } from '../session/use-in-front.ts';
 import { useFormats, ZoneNote } from '../words/formats.tsx';
 import { dateWords, dayWords } from '../words/time-words.ts';
 import { DayFigures, MoneyTaken } from './day-figures.tsx';

@@ -1,0 +1,34 @@
+import type { OrderView } from '@field-repair/client';
+import { canTake, type StepType } from '@field-repair/core';
+import type { ReactElement } from 'react';
+import { useStore, type StoreApi } from 'zustand';
+import { CollectSheet } from '../payment/collect-sheet.tsx';
+import { DeclineSheet } from './decline-sheet.tsx';
+import { EstimateSheet } from './estimate-sheet.tsx';
+import { NoteSheet } from './note-sheet.tsx';
+
+export type SheetStep = Exclude<StepType, 'start' | 'settle'>;
+
+interface OrderSheetsProps {
+  order: OrderView;
+  /** A store, so that opening a sheet does not redraw the screen under it. */
+  opened: StoreApi<SheetStep | null>;
+}
+
+export function OrderSheets({ order, opened }: OrderSheetsProps): ReactElement | null {
+  const step = useStore(opened);
+  // A sheet goes by itself once its step is no longer possible, as when dispatch cancels.
+  if (!step || !canTake(order, step)) return null;
+  const props = { order, onClose: () => opened.setState(null) };
+  switch (step) {
+    case 'accept':
+    case 'estimate':
+      return <EstimateSheet type={step} {...props} />;
+    case 'decline':
+      return <DeclineSheet {...props} />;
+    case 'note':
+      return <NoteSheet {...props} />;
+    case 'collect':
+      return <CollectSheet {...props} />;
+  }
+}
