@@ -313,6 +313,8 @@ for (const [change, ending] of [
 
     if (ending === 'deleted') {
       await app.tap('button', 'Delete bill');
+      await app.sees(/^Its items and photos will be erased/);
+      await app.tap('button', 'Delete bill');
       await app.sees('Everything is sent');
       expect(await app.storedText()).not.toContain('"lines"');
       return;

@@ -26,10 +26,10 @@ export const stopReasons: Record<StopReason, MessageDescriptor> = {
   settlement_undelivered: msg`This bill could not be delivered. Give dispatch the amount yourself.`,
 };
 
-export function DismissButton({ id, label }: { id: string; label?: string }): ReactElement {
+function DismissButton({ id }: { id: string }): ReactElement {
   const { t } = useLingui();
   const session = useSession();
-  return <Button grow label={label ?? t`Dismiss`} onPress={() => reportTap(session.dismiss(id))} />;
+  return <Button grow label={t`Dismiss`} onPress={() => reportTap(session.dismiss(id))} />;
 }
 
 export function AttentionCard({ entry }: { entry: Attention }): ReactElement {

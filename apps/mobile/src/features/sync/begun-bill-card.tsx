@@ -1,17 +1,22 @@
 import type { BegunBill } from '@field-repair/client';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../ui/button.tsx';
 import { Docket } from '../../ui/docket.tsx';
 import { Row } from '../../ui/layout.tsx';
+import { Sheet } from '../../ui/sheet.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useSession } from '../session/session.ts';
+import { reportTap } from '../words/failure-words.ts';
 import { joined } from '../words/order-words.ts';
-import { DismissButton } from './attention-card.tsx';
 
 /** The phone has forgotten the order and its customer, so the bill is known by its lines. */
 export function BegunBillCard({ bill }: { bill: BegunBill }): ReactElement {
   const { t } = useLingui();
+  const session = useSession();
+  const [asking, setAsking] = useState(false);
+  const erase = (): unknown => reportTap(session.dismiss(bill.order_id));
   const open = (): void => router.push(`/orders/${bill.order_id}/settle`);
   return (
     <Docket pad="lg" gap="sm">
@@ -22,8 +27,17 @@ export function BegunBillCard({ bill }: { bill: BegunBill }): ReactElement {
       </Text>
       <Row wrap>
         <Button grow label={t`Open bill`} onPress={open} />
-        <DismissButton id={bill.order_id} label={t`Delete bill`} />
+        <Button grow label={t`Delete bill`} onPress={() => setAsking(true)} />
       </Row>
+      {asking && (
+        <Sheet
+          title={t`Delete bill`}
+          onClose={() => setAsking(false)}
+          footer={<Button kind="danger" label={t`Delete bill`} onPress={erase} />}
+        >
+          <Text>{t`Its items and photos will be erased, and dispatch will not see them.`}</Text>
+        </Sheet>
+      )}
     </Docket>
   );
 }
