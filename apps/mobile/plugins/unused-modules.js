@@ -9,7 +9,7 @@ const everywhere = {
 
 const onTheWeb = {
   'react-native-web':
-    /\/exports\/(?:(?:Flat|Section|Virtualized)List|CheckBox|Picker|ProgressBar|Switch|TouchableHighlight|ImageBackground)\/index\./,
+    /\/exports\/(?:(?:Flat|Section|Virtualized)List|Button|CheckBox|ImageBackground|LayoutAnimation|PanResponder|Picker|ProgressBar|Switch|Touchable(?:Highlight|NativeFeedback|Opacity|WithoutFeedback))\/index\.|\/components\/Animated(?:FlatList|Image|SectionList|Text)\./,
   // The parsers for SVG source text and for `transform` attributes.
   'react-native-svg': /\/(?:xml|xmlTags|lib\/extract\/(?:transform|transformToRn))\.js$/,
   'expo-router': /\/build\/(?:views\/Sitemap|link\/LinkWithPreview)\./,

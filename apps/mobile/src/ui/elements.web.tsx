@@ -53,10 +53,10 @@ export function RisingBox({ style, ...rest }: BoxProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { '--pressed': String(PRESSED_OPACITY) } as object,
+  target: { '--pressed': String(PRESSED_OPACITY) },
   rising: {
     animationKeyframes: { from: { transform: `translateY(${motion.riseFrom}px)` } },
     animationDuration: `${motion.riseMs}ms`,
     animationTimingFunction: 'ease-out',
-  } as object,
+  },
 });

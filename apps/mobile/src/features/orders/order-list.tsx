@@ -1,10 +1,11 @@
 import type { OrderView } from '@field-repair/client';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { startTransition, useEffect, useRef, useState, type ReactElement } from 'react';
 import { space } from '../../ui/tokens.ts';
 import { OrderRow } from './order-row.tsx';
 
-type OrderListProps = Omit<FlashListProps<OrderView>, 'renderItem'> & {
+type OrderListProps = Omit<FlashListProps<OrderView>, 'renderItem' | 'data'> & {
+  data: readonly OrderView[];
   /** When it changes this is another list, shown from its top. */
   listKey: string;
 };
@@ -17,12 +18,27 @@ const staysAtTop = { disabled: true };
 const AHEAD = 120;
 const content = { paddingBottom: space.xl };
 
-export function OrderList({ listKey, ...props }: OrderListProps): ReactElement {
+const ROWS_AT_ONCE = 2;
+const SCREENFUL = 6;
+
+/** FlashList makes and measures its rows in one task, so an empty list is given a few at a time. */
+function useFilling(orders: readonly OrderView[]): readonly OrderView[] {
+  const [room, setRoom] = useState(ROWS_AT_ONCE);
+  const empty = orders.length === 0;
+  useEffect(() => {
+    if (empty) setRoom(ROWS_AT_ONCE);
+    else if (room <= SCREENFUL) startTransition(() => setRoom(room + ROWS_AT_ONCE));
+  }, [empty, room]);
+  return room > SCREENFUL || orders.length <= room ? orders : orders.slice(0, room);
+}
+
+export function OrderList({ listKey, data, ...props }: OrderListProps): ReactElement {
   const list = useRef<FlashListRef<OrderView>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   return (
     <FlashList
       ref={list}
+      data={useFilling(data)}
       renderItem={renderItem}
       keyExtractor={keyExtractor}
       drawDistance={AHEAD}

@@ -136,5 +136,13 @@ export const LineEditor = memo(function LineEditor(
 const styles = StyleSheet.create({
   half: { flex: 1 },
   whole: { width: '100%' },
-  finished: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  // As a layer of its own, a line is not painted again for each keystroke in another.
+  finished: {
+    position: 'relative',
+    zIndex: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+  },
 });

@@ -2,7 +2,7 @@ import type { Draft } from '@field-repair/client';
 import { countCodePoints, limits, paymentMethodSchema, totalCents } from '@field-repair/core';
 import { useLingui } from '@lingui/react/macro';
 import { useSelector } from '@tanstack/react-form';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Checkbox } from '../../ui/choice.tsx';
 import { Docket, Rule, Section } from '../../ui/docket.tsx';
 import { Field } from '../../ui/field.tsx';
@@ -71,19 +71,24 @@ export function PaymentPart({ form }: PartProps): ReactElement {
   const format = useMoneyFormat();
   const total = useTotal(form);
   const whole = useSelector(form.store, ({ values }) => readLines(values.lines, format).sound);
-  return (
-    <Section title={t`Payment method`}>
-      <PaymentPicker
-        methods={paymentMethodSchema.options}
-        cents={whole ? total : null}
-        value={{ payment_method, payment_channel }}
-        onChange={(payment) => {
-          form.setFieldValue('payment_channel', payment.payment_channel);
-          form.setFieldValue('payment_method', payment.payment_method);
-        }}
-        error={useProblem(form, 'payment_method')}
-      />
-    </Section>
+  const cents = useDeferredValue(whole ? total : null);
+  const error = useProblem(form, 'payment_method');
+  return useMemo(
+    () => (
+      <Section title={t`Payment method`}>
+        <PaymentPicker
+          methods={paymentMethodSchema.options}
+          cents={cents}
+          value={{ payment_method, payment_channel }}
+          onChange={(payment) => {
+            form.setFieldValue('payment_channel', payment.payment_channel);
+            form.setFieldValue('payment_method', payment.payment_method);
+          }}
+          error={error}
+        />
+      </Section>
+    ),
+    [t, form, cents, payment_method, payment_channel, error],
   );
 }
 

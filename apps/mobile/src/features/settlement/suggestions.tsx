@@ -79,7 +79,7 @@ function PriceListSheet({ onPick, onClose }: PickProps & { onClose: () => void }
   );
 }
 
-export function PriceListButton({
+export const PriceListButton = memo(function PriceListButton({
   onPick,
   disabled,
 }: PickProps & { disabled: boolean }): ReactElement | null {
@@ -99,4 +99,4 @@ export function PriceListButton({
       {open && <PriceListSheet onPick={onPick} onClose={() => setOpen(false)} />}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { addDays, localDate, localDateTime, MINUTE_MS, type LocalDate } from '@field-repair/core';
+import { addDays, localDateTime, MINUTE_MS, type LocalDate } from '@field-repair/core';
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 
@@ -28,8 +28,8 @@ export function clockWords(at: Moment, timeZone: string): string {
 
 /** "Today 14:30". */
 export function whenWords(at: Moment, today: LocalDate, timeZone: string): string {
-  const date = localDate(new Date(at).getTime(), timeZone);
-  return `${dayWords(date, today)} ${clockWords(at, timeZone)}`;
+  const [date = '', time] = localDateTime(new Date(at).getTime(), timeZone).split('T');
+  return `${dayWords(date, today)} ${time}`;
 }
 
 /** "25 min", "2 h", "1 h 5 min", "3 d". */
