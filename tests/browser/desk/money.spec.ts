@@ -82,3 +82,21 @@ test('unapplied settlements are applied or dismissed', async ({ page, ownFirm: f
     settlement: null,
   });
 });
+
+test('applying a bill warns when a colleague has the order now', async ({
+  page,
+  ownFirm: firm,
+}) => {
+  const [wang, li] = [await firm.hire('王建国'), await firm.hire('李明')];
+  const order = await firm.orderAt('in_progress', wang, { fields: { customer_name: '已改派' } });
+  await firm.console('POST', `/orders/${order.id}/assign`, { technician_id: li.id });
+  const asWang = await firm.as(wang);
+  await asWang('POST', `/orders/${order.id}/unapplied-settlement`, {
+    items: [{ desc: '加氟', qty: 1, unit_price_cents: 9000 }],
+    payment_method: 'cash',
+    photo_ids: [],
+  });
+  await openDesk(page, firm);
+  await press(docketOf(page, '已改派').filter({ hasText: 'from 王建国' }), 'Review');
+  await expect(topDialog(page)).toContainText('李明 has this order now.');
+});
