@@ -40,13 +40,21 @@ export async function newestOrders(
   const grams = gramsOf(terms.join(' '));
   if (grams.length === 0) return page(wanted);
 
-  const edge = newest
-    .select('created_at')
-    .where(allOf(filters))
-    .limit(1)
-    .offset(RECENT_PAGES * limit);
-  const recent = await page(wanted, sql`created_at >= coalesce(${edge}, ${toIso(0)})`);
-  if (recent.length === limit) return recent;
+  function inNewest(pages: number): Promise<Order[]> {
+    const edge = newest
+      .select('created_at')
+      .where(allOf(filters))
+      .limit(1)
+      .offset(pages * limit);
+    return page(wanted, sql`created_at >= coalesce(${edge}, ${toIso(0)})`);
+  }
+  const sample = await inNewest(1);
+  if (sample.length === limit) return sample;
+  // Text that is scarce in the newest page is unlikely to fill a page from the next few.
+  if (sample.length * RECENT_PAGES * 2 >= limit) {
+    const recent = await inNewest(RECENT_PAGES);
+    if (recent.length === limit) return recent;
+  }
 
   const { rows } = await ordersWithGrams(grams, MOST_CANDIDATES).execute(db);
   if (rows.length === MOST_CANDIDATES) return page(wanted);
