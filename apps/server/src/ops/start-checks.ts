@@ -1,6 +1,7 @@
 import type { Context } from '../context.ts';
+import { UPLOADS } from '../storage/photo-store.ts';
 
-export const PROBE_PATH = 'uploads/probe.jpg';
+export const PROBE_PATH = `${UPLOADS}/probe.jpg`;
 
 /** Finds at the start what would otherwise fail at the first settlement. */
 export async function checkPhotoStore({ photos, database, log }: Context): Promise<void> {

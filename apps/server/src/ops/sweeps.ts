@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@field-repair/core';
 import type { Context } from '../context.ts';
 import type { Api } from '../http/api.ts';
+import { UPLOADS } from '../storage/photo-store.ts';
 
 // Each sweep is safe to repeat, to cut short, and to run in several processes at once. It yields
 // between small pieces of work, which is where requests get their turn and a shutdown stops it.
@@ -32,9 +33,12 @@ const unclaimedUploads: Sweep = async function* ({ database: { db }, photos }, n
   }
 };
 
-/** A crash between an upload's file and its row leaves a file that no row names. */
+/**
+ * A crash between an upload's file and its row leaves a file that no row names. Bills' folders are
+ * left alone: under a wrong or restored database, that test would erase real photos.
+ */
 const strayFiles: Sweep = async function* ({ database: { db }, photos }, now) {
-  for await (const { path, writtenAt } of photos.list('uploads')) {
+  for await (const { path, writtenAt } of photos.list(UPLOADS)) {
     if (!(writtenAt < now - KEPT_MS)) continue;
     const row = db.selectFrom('staged_photo').select('id').where('storage_path', '=', path);
     if (!(await row.executeTakeFirst())) await photos.remove(path);

@@ -25,7 +25,7 @@ export async function settle(
     const step = { type: 'settle' as const, payload, id, occurred_at: occurred_at ?? now };
     const change = changeFor(locked, step, now);
     if (change instanceof Refusal) return change;
-    const photos = await claim.take(tx, `settlements/${order_id}`);
+    const photos = await claim.take(tx, () => `settlements/${order_id}`);
     if (photos instanceof Refusal) return photos;
 
     const bill = billOf(payload, {

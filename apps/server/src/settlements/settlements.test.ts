@@ -214,6 +214,34 @@ describe('an unapplied settlement', () => {
     expect((await decide(sent, 'dismiss')).code).toBe('illegal_transition');
   });
 
+  it('leaves no spare copy of a photo however often it fails, and overwrites no other bill’s', async () => {
+    const order = await firm.order('in_progress');
+    const { photos, log } = world.server.context;
+    const stored = async () => {
+      const paths: string[] = [];
+      for await (const { path } of photos.list('unapplied')) paths.push(path);
+      return paths;
+    };
+    const before = await stored();
+    const photo_ids = await wang.upload(order, 2);
+    const attempt = () =>
+      wang.call(`POST /orders/${order.id}/unapplied-settlement`, { ...BILL, photo_ids });
+    for (let failure = 0; failure < 3; failure++) {
+      vi.spyOn(log, 'error').mockImplementationOnce(() => {});
+      vi.spyOn(photos, 'copy').mockRejectedValueOnce(new Outage('The folder', new Error('full')));
+      expect((await attempt()).status).toBe(503);
+    }
+    const first = (await attempt()).body;
+    expect(await stored()).toHaveLength(before.length + 2);
+
+    for (const id of photo_ids) await put(order, await jpeg(7), id);
+    const second = (await attempt()).body;
+    const firstPhotoOf = async ({ id }) =>
+      (await firm.desk.call(`GET /unapplied-settlements/${id}/photos/1`)).bytes;
+    expect(await firstPhotoOf(first)).toEqual(await jpeg(0));
+    expect(await firstPhotoOf(second)).toEqual(await jpeg(7));
+  });
+
   it('is applied for its sender, who sees nothing of the colleague’s steps', async () => {
     const li = await firm.hire();
     const { order } = await firm.desk.ok(`POST /orders/${(await firm.order()).id}/assign`, {

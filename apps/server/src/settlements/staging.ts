@@ -5,6 +5,7 @@ import type { Tables } from '../db/tables.ts';
 import { digest } from '../digest.ts';
 import { firstAssignedAt, lockOrder } from '../orders/queries.ts';
 import { notFound, Refusal } from '../refusal.ts';
+import { UPLOADS } from '../storage/photo-store.ts';
 import { inspectJpeg } from './jpeg.ts';
 
 type Staged = Tables['staged_photo'];
@@ -41,7 +42,7 @@ export async function stagePhoto(
   if (size instanceof Refusal) return size;
 
   // The content is in the name, so a different photo under the same id overwrites nothing.
-  const storage_path = `uploads/${technician_id}/${order_id}_${id}_${digest(bytes).slice(0, 32)}.jpg`;
+  const storage_path = `${UPLOADS}/${technician_id}/${order_id}_${id}_${digest(bytes).slice(0, 32)}.jpg`;
   const created_at = toIso(clock.now());
   const photo = { order_id, technician_id, id, storage_path, ...size, created_at };
   const refusal = checkRoom(await stagedFor(database.db, scope, order_id), photo);
@@ -87,8 +88,11 @@ export async function copyPhotos(
 }
 
 export interface PhotoClaim {
-  /** With the order locked: copies the uploads to `folder`, ahead of the rows that name them. */
-  take: (tx: Tx, folder: string) => Promise<SettlementPhoto[] | Refusal>;
+  /**
+   * With the order locked: copies the uploads to a folder, ahead of the rows that name them.
+   * `folderOf` gets their digest. A retry must choose the same folder, or each would leave copies.
+   */
+  take: (tx: Tx, folderOf: (uploads: string) => string) => Promise<SettlementPhoto[] | Refusal>;
   /** After the transaction: removes the uploads' files if it took them for good. */
   release: () => Promise<void>;
 }
@@ -106,12 +110,13 @@ export function claimPhotos(
   };
 
   return {
-    async take({ db }, folder) {
+    async take({ db }, folderOf) {
       if (photoIds.length === 0) return [];
       const staged = new Map((await stagedFor(db, scope, orderId)).map((row) => [row.id, row]));
       const notUploaded = missing((id) => staged.has(id));
       if (notUploaded) return notUploaded;
       taken = photoIds.flatMap((id) => staged.get(id) ?? []);
+      const folder = folderOf(digest(taken.map((photo) => photo.storage_path).join()));
       const copies = await copyPhotos(context, taken, folder);
       await db
         .deleteFrom('staged_photo')

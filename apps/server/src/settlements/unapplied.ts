@@ -41,10 +41,10 @@ export async function sendUnapplied(
       const assignedAt = await firstAssignedAt(tx.db, scope, order_id);
       if (!assignedAt) return notFound;
       await lockOrder(tx, { company_id }, order_id);
-      const id = context.ids.uuid();
-      const photos = await claim.take(tx, `unapplied/${id}`);
+      const photos = await claim.take(tx, (uploads) => `unapplied/${uploads}`);
       if (photos instanceof Refusal) return photos;
 
+      const id = context.ids.uuid();
       const now = toIso(context.clock.now());
       const created_at = clampTime(occurred_at ?? now, assignedAt, now);
       const bill = billOf(input, { id, order_id, created_at, photos });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Outage } from '../refusal.ts';
-import type { PhotoStore } from './photo-store.ts';
+import { UPLOADS, type PhotoStore } from './photo-store.ts';
 
 function asOutage(error: unknown): never {
   throw new Outage('The photo folder', error);
@@ -19,9 +19,18 @@ export async function syncFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
-async function writeDurably(file: string, bytes: Buffer): Promise<void> {
-  const firstMade = await mkdir(dirname(file), { recursive: true, mode: 0o700 });
-  const partial = `${file}.${randomUUID()}.partial`;
+async function makeFolder(path: string): Promise<void> {
+  const firstMade = await mkdir(path, { recursive: true, mode: 0o700 });
+  for (let made = path; firstMade && made.length >= firstMade.length; made = dirname(made)) {
+    await syncFolder(dirname(made));
+  }
+}
+
+/** The file is written among the uploads, so that what a crash leaves of it is swept. */
+async function writeDurably(root: string, path: string, bytes: Buffer): Promise<void> {
+  const [partial, file] = [join(root, UPLOADS, `${randomUUID()}.partial`), join(root, path)];
+  await makeFolder(dirname(partial));
+  await makeFolder(dirname(file));
   try {
     await writeFile(partial, bytes, { mode: 0o600, flush: true });
     await rename(partial, file);
@@ -29,16 +38,12 @@ async function writeDurably(file: string, bytes: Buffer): Promise<void> {
     await rm(partial, { force: true });
     throw error;
   }
-  const top = dirname(firstMade ?? file);
-  for (let folder = dirname(file); ; folder = dirname(folder)) {
-    await syncFolder(folder);
-    if (folder.length <= top.length) return;
-  }
+  await syncFolder(dirname(file));
 }
 
 export function folderPhotoStore(root: string): PhotoStore {
   const store: PhotoStore = {
-    put: (path, bytes) => writeDurably(join(root, path), bytes).catch(asOutage),
+    put: (path, bytes) => writeDurably(root, path, bytes).catch(asOutage),
     get: (path) => readFile(join(root, path)).catch(nullIfMissing),
     async copy(from, to) {
       const bytes = await store.get(from);

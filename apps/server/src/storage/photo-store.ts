@@ -1,3 +1,6 @@
+/** The only folder that is swept of files that no row names. */
+export const UPLOADS = 'uploads';
+
 /**
  * Private files, by paths that the server makes. A write is whole and durable when it resolves.
  * Trouble with the store is thrown as an `Outage`.
