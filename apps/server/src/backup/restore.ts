@@ -38,7 +38,7 @@ export function restore(
   file: string,
   onRead: OnRead = () => {},
 ): Promise<{ rows: number; photos: number }> {
-  return database.db.transaction().execute(async (db) => {
+  return database.patientDb.transaction().execute(async (db) => {
     await database.lockSchema(db);
     if (await db.selectFrom('company').select('id').limit(1).executeTakeFirst()) {
       throw new Error(

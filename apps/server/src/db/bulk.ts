@@ -35,7 +35,7 @@ async function* byRowId(db: Db, table: keyof Tables): AsyncIterable<Row[]> {
 
 /** Shows `work` every table as it was at one moment, and keeps no other process waiting. */
 export function withSnapshot<T>(
-  { db, kind }: Engine,
+  { patientDb: db, kind }: Engine,
   work: (read: ReadTable) => Promise<T>,
 ): Promise<T> {
   if (kind === 'postgres') {

@@ -19,6 +19,8 @@ export interface Engine {
   db: Db;
   /** Connections kept for dispatch's orders, so that they reach a phone however many others call. */
   expressDb: Db;
+  /** For migrations, backups and restores. On the other two, a statement that takes too long is an outage. */
+  patientDb: Db;
   types: ColumnTypes;
   /** Ends a select whose rows must not change before the commit. */
   rowLock: RawBuilder<unknown>;

@@ -17,8 +17,11 @@ export const SCHEMA_VERSION = migrations.length;
  * One transaction under a lock, so a crash or a second process finds all of it or none. Kysely's
  * own migrator has neither on SQLite.
  */
-export function migrate({ db, types, lockSchema }: Engine, ids: Ids): Promise<Tables['store']> {
-  return db.transaction().execute(async (tx) => {
+export function migrate(
+  { patientDb, types, lockSchema }: Engine,
+  ids: Ids,
+): Promise<Tables['store']> {
+  return patientDb.transaction().execute(async (tx) => {
     await lockSchema(tx);
     await sql`create table if not exists store (
       schema_version integer not null, store_epoch text not null, token_secret text not null

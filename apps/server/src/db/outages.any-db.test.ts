@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createLog } from '../log.ts';
@@ -6,6 +7,7 @@ import { foundFirm } from '../testing/firm.ts';
 import { startPostgres } from '../testing/postgres.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { virtualClock } from '../testing/virtual-clock.ts';
+import { withSnapshot } from './bulk.ts';
 
 it('syncs every SQLite commit, answers 503 while it is full, and logs no customer', async () => {
   let logged = '';
@@ -68,3 +70,47 @@ it('answers 503 while PostgreSQL is away, then recovers and makes sockets fetch 
     await vi.waitFor(() => expect(socket.messages).toContainEqual({ type: 'order', order }));
   }, 30_000);
 }, 120_000);
+
+it('answers 503 before a phone gives up while PostgreSQL hangs, and lets a backup wait', async () => {
+  const postgres = await startPostgres();
+  onTestFinished(postgres.destroy);
+  const server = await startTestServer({
+    clock: virtualClock(),
+    log: createLog('silent'),
+    settings: { DATABASE_URL: postgres.url },
+  });
+  onTestFinished(server.close);
+  const firm = await foundFirm(server);
+  const order = await firm.order();
+  const accept = () =>
+    firm.wang.call(`POST /orders/${order.id}/transition`, {
+      type: 'accept',
+      payload: { estimated_done_at: firm.at(3_600_000) },
+      expected_version: 1,
+    });
+  const ping = () => firm.wang.call('POST /pings', { pings: [] });
+  // So that the calls below find open connections.
+  await Promise.all([ping(), firm.wang.ok('GET /me'), firm.wang.ok('GET /orders')]);
+
+  await withSnapshot(server.context.database, async (read) => {
+    const { rows } = await sql<{ pid: number }>`select pid from pg_stat_activity
+      union select split_part(pg_read_file('postmaster.pid'), chr(10), 1)::int`.execute(server.db);
+    const signal = (name: string) => rows.forEach(({ pid }) => process.kill(pid, name));
+    signal('SIGSTOP');
+    const page = read('work_order')[Symbol.asyncIterator]().next();
+    const answers = await Promise.race([
+      Promise.all([
+        accept(),
+        firm.desk.call(`POST /orders/${order.id}/note-read`, {}),
+        ...Array.from({ length: 20 }, ping),
+        ...Array.from({ length: 20 }, () => firm.wang.call('GET /orders')),
+      ]),
+      sleep(15_000, [], { ref: false }),
+    ]).finally(() => signal('SIGCONT'));
+    expect(answers.map(({ status }) => status)).toEqual(Array(42).fill(503));
+    expect((await page).value).toMatchObject([{ id: order.id }]);
+  });
+
+  expect((await accept()).body.order).toMatchObject({ status: 'accepted', version: 2 });
+  expect((await ping()).status).toBe(200);
+}, 60_000);

@@ -103,6 +103,7 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
     kind: 'sqlite',
     db,
     expressDb: db,
+    patientDb: db,
     types: {
       uuid: 'text',
       time: 'text',

@@ -54,7 +54,10 @@ export function createGroupCommit({
         else reject(new Error('Pings came from a technician who is not in the database'));
       }
     } catch (error) {
-      if (group.length === 1 || error instanceof Outage) {
+      if (error instanceof Outage) {
+        // Were each group to wait out its own time limit, the queue would grow faster than it failed.
+        for (const { reject } of [...group, ...waiting.splice(0)]) reject(error);
+      } else if (group.length === 1) {
         for (const { reject } of group) reject(error);
       } else {
         // Whichever batch the database refused fails alone.
