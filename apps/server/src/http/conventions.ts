@@ -21,7 +21,7 @@ export function isApi({ url }: FastifyRequest): boolean {
 
 /** Any origin may call: the API takes a bearer token and no cookie, so a page gains nothing. */
 const openToAll: FastifyCorsOptions = {
-  origin: '*',
+  origin: (origin, allow) => allow(null, origin === undefined ? false : '*'),
   methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   exposedHeaders: [SERVER_TIME_HEADER, 'etag', 'retry-after'],
   maxAge: 86_400,
@@ -29,10 +29,13 @@ const openToAll: FastifyCorsOptions = {
 };
 
 /** Phones and the server's own pages are spared the CORS headers, which would ride on every ping. */
-function corsFor(request: FastifyRequest): FastifyCorsOptions {
-  const { origin } = request.headers;
-  const isForeign = origin !== undefined && origin !== `${request.protocol}://${request.host}`;
-  return isForeign && isApi(request) ? openToAll : { origin: false };
+function keepOnlyForeignOrigin(request: FastifyRequest, _: unknown, done: () => void): void {
+  const { headers } = request;
+  if (headers.origin !== undefined) {
+    const isOwn = headers.origin === `${request.protocol}://${request.host}`;
+    if (isOwn || !isApi(request)) headers.origin = undefined;
+  }
+  done();
 }
 
 /** What holds for every API call: how it is read, checked, refused, stamped and compressed. */
@@ -64,7 +67,9 @@ export async function applyConventions(app: FastifyInstance, clock: Clock): Prom
     if (isApi(request)) reply.header(SERVER_TIME_HEADER, clock.now());
     done(null, payload);
   });
-  await app.register(cors, { delegator: (request, done) => done(null, corsFor(request)) });
+  // The plugin could choose options for each request, but that takes a tenth of a ping's time.
+  app.addHook('onRequest', keepOnlyForeignOrigin);
+  await app.register(cors, openToAll);
 }
 
 /** For the routes that are added after this. */
