@@ -2,58 +2,68 @@ import type { Ping } from '@field-repair/core';
 import { CompiledQuery } from 'kysely';
 import type { Db } from './database.ts';
 import { ONLY_IF_NEWER, wasOnDuty, type PingOutcome, type StorePings } from './ping-batch.ts';
+import { floatArray, timeArray } from './postgres-arrays.ts';
 
-// Rows are written in key order, so two groups that share technicians cannot deadlock.
+// Each sender's pings are a slice of the group's arrays, so no ping is joined or sorted here.
 const STORE_PINGS = `
 with sender as materialized (
-  select technician.*, place from unnest($1::uuid[]) with ordinality given (id, place),
-  lateral (
+  select technician.*, first, last
+  from unnest($1::uuid[], $2::int[], $3::int[]) given (id, first, last), lateral (
     select id, on_duty, duty_changed_at, orders_stamp from technician where id = given.id offset 0
   ) technician
 ), stored as (
   insert into location_ping
     (technician_id, lat, lng, accuracy_m, recorded_at, battery_pct, received_at)
-  select technician.id, lat, lng, accuracy_m, recorded_at, battery_pct, $8::timestamptz
-  from unnest($2::int8[], $3::float8[], $4::float8[], $5::float4[], $6::timestamptz[], $7::int[])
-    ping (place, lat, lng, accuracy_m, recorded_at, battery_pct)
-  join sender technician using (place)
-  where ${wasOnDuty('ping.recorded_at')}
-  order by technician.id, recorded_at
+  select id, lat, lng, accuracy_m, recorded_at, battery_pct, $9::timestamptz from (
+    select id, on_duty, duty_changed_at,
+      unnest(($4::float8[])[first:last]) as lat,
+      unnest(($5::float8[])[first:last]) as lng,
+      unnest(($6::float8[])[first:last]) as accuracy_m,
+      unnest(($7::timestamptz[])[first:last]) as recorded_at,
+      unnest(($8::float8[])[first:last]) as battery_pct
+    from sender
+  ) technician
+  where ${wasOnDuty('recorded_at')}
   on conflict do nothing
-  returning technician_id, lat, lng, accuracy_m, recorded_at
+  returning technician_id, recorded_at
+), outcome as (
+  select id, on_duty, orders_stamp, accepted, array_position($7, newest_at, first) as newest
+  from sender left join (
+    select technician_id as id, count(*) as accepted, max(recorded_at) as newest_at
+    from stored group by 1
+  ) counts using (id)
 ), moved as (
   insert into technician_position (technician_id, lat, lng, accuracy_m, recorded_at)
-  select distinct on (technician_id) * from stored order by technician_id, recorded_at desc
+  select id, $4[newest], $5[newest], $6[newest], $7[newest] from outcome
+  where accepted > 0 order by id
   ${ONLY_IF_NEWER}
 )
-select id as technician_id, on_duty, orders_stamp, coalesce(accepted, 0) as accepted
-from sender left join (
-  select technician_id as id, count(*) as accepted from stored group by 1
-) counts using (id)`;
+select id as technician_id, on_duty, orders_stamp, coalesce(accepted, 0) as accepted from outcome`;
 
-/** Every value here is a checked number, time or UUID, so none needs quoting. */
-function arrayOf(values: (string | number)[]): string {
-  return `{${values.join()}}`;
+function by<Key extends string>(key: Key): (a: Record<Key, string>, b: typeof a) => number {
+  return (a, b) => (a[key] < b[key] ? -1 : Number(a[key] > b[key]));
 }
 
 export function postgresPingWriter(db: Db): StorePings {
   return async (group, receivedAt) => {
+    // Rows are written in key order, so two groups that share technicians cannot deadlock.
+    const batches = group.toSorted(by('technician_id'));
     const pings: Ping[] = [];
-    const places: number[] = [];
-    group.forEach((batch, index) => {
-      for (const ping of batch.pings) {
-        pings.push(ping);
-        places.push(index + 1);
-      }
-    });
+    const firsts: number[] = [];
+    const lasts: number[] = [];
+    for (const batch of batches) {
+      firsts.push(pings.length + 1);
+      lasts.push(pings.push(...batch.pings.toSorted(by('recorded_at'))));
+    }
     const query = CompiledQuery.raw(STORE_PINGS, [
-      arrayOf(group.map((batch) => batch.technician_id)),
-      arrayOf(places),
-      arrayOf(pings.map((ping) => ping.lat)),
-      arrayOf(pings.map((ping) => ping.lng)),
-      arrayOf(pings.map((ping) => ping.accuracy_m)),
-      arrayOf(pings.map((ping) => ping.recorded_at)),
-      arrayOf(pings.map((ping) => ping.battery_pct ?? 'null')),
+      batches.map((batch) => batch.technician_id),
+      firsts,
+      lasts,
+      floatArray(pings.map((ping) => ping.lat)),
+      floatArray(pings.map((ping) => ping.lng)),
+      floatArray(pings.map((ping) => ping.accuracy_m)),
+      timeArray(pings.map((ping) => ping.recorded_at)),
+      floatArray(pings.map((ping) => ping.battery_pct ?? null)),
       receivedAt,
     ]);
     return (await db.executeQuery<PingOutcome>(query)).rows;

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@field-repair/core';
+import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { foundFirm, type Firm, type Phone } from '../testing/firm.ts';
 import { useServer } from '../testing/use-server.ts';
@@ -161,6 +162,34 @@ describe('pings that arrive together', () => {
       [0, 0, 0, 7],
     ]);
     expect(await trail(phones[2])).toHaveLength(7);
+  });
+
+  it('keep each sender’s values apart, in any order and with any repeats', async () => {
+    const ping = fc.record({
+      lat: fc.double({ min: -90, max: 90, noNaN: true }).map((lat) => lat + 0),
+      lng: fc.integer({ min: -180, max: 180 }),
+      accuracy_m: fc.nat(20_000).map((cm) => cm / 100),
+      recorded_at: fc.nat(20).map((step) => firm.at(-step * 1001)),
+      battery_pct: fc.option(fc.nat(100), { freq: 2 }),
+    });
+    const batches = fc.array(fc.array(ping), { minLength: 3, maxLength: 3 });
+    const property = fc.asyncProperty(batches, async (batches) => {
+      const phones = [await firm.hire(), await firm.hire(), await firm.hire()];
+      for (const phone of phones) await duty(true, firm.at(-15_000), phone);
+      const replies = await Promise.all(phones.map((phone, n) => send(batches[n], phone)));
+      const { technicians } = await firm.desk.ok('GET /board');
+      for (const [n, phone] of phones.entries()) {
+        const kept = batches[n]
+          .filter(({ recorded_at }) => recorded_at >= firm.at(-15_000))
+          .filter((a, place, all) => all.findIndex((b) => b.recorded_at === a.recorded_at) === place)
+          .sort((a, b) => a.recorded_at.localeCompare(b.recorded_at));
+        expect(replies[n].accepted).toBe(kept.length);
+        expect(await trail(phone)).toEqual(kept.map((one) => ({ ...one, received_at: firm.at() })));
+        const { battery_pct, ...newest } = kept.at(-1) ?? {};
+        expect(technicians.find(({ id }) => id === phone.id).position ?? {}).toEqual(newest);
+      }
+    });
+    await fc.assert(property, { seed: 1, numRuns: 12 });
   });
 
   it('share a commit, and one that the database refuses fails alone', async () => {
