@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { link, mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Outage } from '../refusal.ts';
 import { UPLOADS, type PhotoStore } from './photo-store.ts';
@@ -26,30 +26,44 @@ async function makeFolder(path: string): Promise<void> {
   }
 }
 
-/** The file is written among the uploads, so that what a crash leaves of it is swept. */
-async function writeDurably(root: string, path: string, bytes: Buffer): Promise<void> {
+function writing(bytes: Buffer): (file: string) => Promise<void> {
+  return (file) => writeFile(file, bytes, { mode: 0o600, flush: true });
+}
+
+/** The file is made among the uploads, so that what a crash leaves of it is swept. */
+async function placeDurably(
+  root: string,
+  path: string,
+  make: (file: string) => Promise<void>,
+): Promise<void> {
   const [partial, file] = [join(root, UPLOADS, `${randomUUID()}.partial`), join(root, path)];
   await makeFolder(dirname(partial));
   await makeFolder(dirname(file));
   try {
-    await writeFile(partial, bytes, { mode: 0o600, flush: true });
+    await make(partial);
     await rename(partial, file);
-  } catch (error) {
+  } finally {
+    // A rename between two links to one file also leaves it.
     await rm(partial, { force: true });
-    throw error;
   }
   await syncFolder(dirname(file));
 }
 
 export function folderPhotoStore(root: string): PhotoStore {
   const store: PhotoStore = {
-    put: (path, bytes) => writeDurably(root, path, bytes).catch(asOutage),
+    put: (path, bytes) => placeDurably(root, path, writing(bytes)).catch(asOutage),
     get: (path) => readFile(join(root, path)).catch(nullIfMissing),
-    async copy(from, to) {
-      const bytes = await store.get(from);
-      if (bytes) await store.put(to, bytes);
-      return bytes !== null;
-    },
+    // A bill holds SQLite's one connection while it copies, and a link writes no bytes. Files are
+    // never changed in place, so it is as good as a copy. exFAT and some shares have no links.
+    copy: (from, to) =>
+      placeDurably(root, to, (file) => link(join(root, from), file)).then(
+        () => true,
+        async () => {
+          const bytes = await store.get(from);
+          if (bytes) await store.put(to, bytes);
+          return bytes !== null;
+        },
+      ),
     remove: (path) => rm(join(root, path), { force: true }).catch(asOutage),
     async *list(folder) {
       for (const name of (await readdir(join(root, folder)).catch(nullIfMissing)) ?? []) {
