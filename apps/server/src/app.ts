@@ -1,4 +1,3 @@
-import websocket from '@fastify/websocket';
 import { API_PATH, SERVER_TIME_HEADER } from '@field-repair/core';
 import { CONSOLE_PATH } from '@field-repair/core/console';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -14,10 +13,12 @@ import { APP_HOSTS, deskHosts } from './http/page-headers.ts';
 import { servePages } from './http/pages.ts';
 import { sendError } from './http/problems.ts';
 import { routesFor } from './http/routes.ts';
+import { createPace, type Pace } from './limits/pace.ts';
 import { perMinute } from './limits/rate.ts';
 import { serverLimits } from './limits/server-limits.ts';
 import { createLive, type Live } from './live/live.ts';
 import { liveRoutes } from './live/routes.ts';
+import { acceptUpgrades } from './live/upgrades.ts';
 import { locationRoutes } from './location/routes.ts';
 import { healthRoutes } from './ops/health.ts';
 import { logRequests, serveMetrics } from './ops/metrics.ts';
@@ -52,23 +53,25 @@ const subjects: Subject[] = [
   liveRoutes,
 ];
 
-function apiOn(app: FastifyInstance, access: Access, { clock }: Context): Api {
+function apiOn(app: FastifyInstance, access: Access, pace: Pace, { clock }: Context): Api {
   const strangers = perMinute(clock, serverLimits.addressRequestsPerMinute);
   const technicians = perMinute(clock, serverLimits.technicianRequestsPerMinute);
   const keys = perMinute(clock, serverLimits.keyRequestsPerMinute);
   return {
     app,
+    pace,
     operations: routesFor(app, {
       prefix: '',
       tag: 'Operations',
       // Counted apart, or a flood through the proxy would make its health checks fail.
       strangers: perMinute(clock, serverLimits.addressRequestsPerMinute),
     }),
-    anyone: routesFor(app, { prefix: API_PATH, tag: 'Sign-in and sockets', strangers }),
+    anyone: routesFor(app, { prefix: API_PATH, tag: 'Sign-in and sockets', strangers, pace }),
     technician: routesFor(app, {
       prefix: API_PATH,
       tag: 'Technician',
       strangers,
+      pace,
       guard: {
         scheme: 'accessToken',
         admit: access.technician,
@@ -108,7 +111,8 @@ export async function buildApp(context: Context, extra: Subject[] = []): Promise
   });
 
   const access = createAccess(context);
-  app.decorate('live', createLive(context, access));
+  const pace = createPace(clock);
+  app.decorate('live', createLive(context, access, pace));
   app.addHook('preClose', () => {
     access.close();
     return app.live.close();
@@ -117,13 +121,13 @@ export async function buildApp(context: Context, extra: Subject[] = []): Promise
   await applyConventions(app, clock);
   logRequests(app, context);
   await serveMetrics(app, context);
-  await app.register(websocket, { options: { maxPayload: serverLimits.socketMessageBytes } });
+  await acceptUpgrades(app, pace);
   await compressReplies(app);
   await servePages(app, '/', settings.WEB_DIR, APP_HOSTS);
   await servePages(app, '/desk', settings.DESK_DIR, deskHosts(settings));
   await serveOpenApi(app);
 
-  const api = apiOn(app, access, context);
+  const api = apiOn(app, access, pace, context);
   for (const addRoutes of [...subjects, ...extra]) addRoutes(api, context);
   return app;
 }

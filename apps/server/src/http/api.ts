@@ -1,10 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import type { ConsoleCaller, TechnicianCaller } from '../auth/access.ts';
+import type { Pace } from '../limits/pace.ts';
 import type { AddRoute } from './routes.ts';
 
 /** Where a subject adds its routes, by who may call them. */
 export interface Api {
   app: FastifyInstance;
+  /** All that phones ask for goes through this, so that dispatch never queues behind them. */
+  pace: Pace;
   /** Outside the API's prefix. */
   operations: AddRoute<null>;
   anyone: AddRoute<null>;

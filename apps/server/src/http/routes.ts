@@ -1,6 +1,7 @@
 import { idSchema, problemSchema } from '@field-repair/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import * as z from 'zod';
+import type { Pace } from '../limits/pace.ts';
 import { callerAt, type RateLimit } from '../limits/rate.ts';
 import { Refusal } from '../refusal.ts';
 import { sendRefusal } from './problems.ts';
@@ -56,6 +57,8 @@ export interface Audience<Caller> {
   };
   /** Counts, by address, the calls that no guard lets in. */
   strangers: RateLimit;
+  /** For callers who can come by the thousand. */
+  pace?: Pace;
 }
 
 declare module 'fastify' {
@@ -94,13 +97,9 @@ function payloadOf(reply: FastifyReply, status: number, result: unknown): unknow
 
 export function routesFor<Caller>(
   app: FastifyInstance,
-  { prefix, tag, guard, strangers }: Audience<Caller>,
+  { prefix, tag, guard, strangers, pace }: Audience<Caller>,
 ): AddRoute<Caller> {
-  const onRequest = (
-    request: FastifyRequest,
-    reply: FastifyReply,
-    done: (e?: Error) => void,
-  ): void => {
+  const letIn = (request: FastifyRequest, reply: FastifyReply, done: (e?: Error) => void): void => {
     const refuseOrGoOn = (refusal: Refusal | undefined): void =>
       refusal ? void sendRefusal(reply, refusal) : done();
     if (!guard) return refuseOrGoOn(strangers(callerAt(request.ip)));
@@ -110,6 +109,9 @@ export function routesFor<Caller>(
       refuseOrGoOn(guard.limit(caller));
     }, done);
   };
+  const onRequest: typeof letIn = pace
+    ? (request, reply, done) => pace(() => letIn(request, reply, done))
+    : letIn;
 
   return (address, route) => {
     const [method = '', path = ''] = address.split(' ');

@@ -1,6 +1,7 @@
 import { CLOSE_UNAUTHORIZED, liveRequestSchema, type LiveRequest } from '@field-repair/core';
 import type { Access } from '../auth/access-cache.ts';
 import type { Context } from '../context.ts';
+import type { Pace } from '../limits/pace.ts';
 import { perMinute } from '../limits/rate.ts';
 import { serverLimits } from '../limits/server-limits.ts';
 import { Refusal } from '../refusal.ts';
@@ -33,13 +34,14 @@ function readRequest(text: string): LiveRequest | undefined {
   }
 }
 
-export function createLive(context: Context, access: Access): Live {
+export function createLive(context: Context, access: Access, pace: Pace): Live {
   const { clock, database, log } = context;
   const seats = new Seats();
   const broadcast = createBroadcast(context, seats);
   const watch = createWatch(context, seats);
   const closers = new Set<Peer['close']>();
-  const limitMessages = perMinute<Peer>(clock, serverLimits.socketMessagesPerMinute);
+  // Counted under the peer itself, a closed socket would stay in memory until the minute's end.
+  const limitMessages = perMinute<symbol>(clock, serverLimits.socketMessagesPerMinute);
 
   const unsubscribe = database.changes.subscribe((change) => {
     if (change.kind === 'gap') {
@@ -51,6 +53,7 @@ export function createLive(context: Context, access: Access): Live {
   });
 
   function connect(audience: 'technician' | 'console', peer: Peer): Connection {
+    const name = Symbol();
     let seat: Seat | undefined;
     let hasAsked = false;
     const cancelDeadline = clock.after(serverLimits.socketSignInMs, () =>
@@ -72,10 +75,11 @@ export function createLive(context: Context, access: Access): Live {
 
     async function authenticate(token: string): Promise<void> {
       hasAsked = true;
+      cancelDeadline();
+      await new Promise<void>(pace);
       const caller = await access[audience](token);
       if (caller instanceof Refusal) return close(CLOSE_UNAUTHORIZED);
       if (!closers.has(close)) return;
-      cancelDeadline();
       seat = { caller, send: peer.send, close };
       seats.add(seat);
       seats.oldestOverLimit(seat)?.close(CLOSE_BROKE_PROTOCOL);
@@ -85,7 +89,7 @@ export function createLive(context: Context, access: Access): Live {
 
     async function onMessage(text: string): Promise<void> {
       if (!closers.has(close)) return;
-      if (limitMessages(peer)) return close(CLOSE_BROKE_PROTOCOL);
+      if (limitMessages(name)) return close(CLOSE_BROKE_PROTOCOL);
       const request = readRequest(text);
       if (request?.type === 'heartbeat' && hasAsked) return seat?.send('{"type":"heartbeat"}');
       if (request?.type !== 'auth' || hasAsked) return close(CLOSE_BROKE_PROTOCOL);

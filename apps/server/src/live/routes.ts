@@ -21,8 +21,11 @@ export function liveRoutes(api: Api): void {
       handle: () => Promise.resolve(notASocket),
       options: {
         wsHandler(socket, request) {
+          const line = request.raw.socket;
           // Finds a phone that vanished without closing.
-          request.raw.socket.setKeepAlive(true, 2 * MINUTE_MS);
+          line.setKeepAlive(true, 2 * MINUTE_MS);
+          // A proxy that restarts hangs up on a whole fleet, and the library would close all at once.
+          line.removeAllListeners('end').once('end', () => api.pace(() => socket.terminate()));
           // Such a client would not read a goodbye either. It fetches when it connects again.
           const dropIfNotReading = (): void => {
             if (socket.bufferedAmount > serverLimits.socketUnreadBytes) socket.terminate();
