@@ -1,9 +1,11 @@
-import { setImmediate as endOfTurn } from 'node:timers/promises';
+import { setImmediate as endOfTurn, setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { localChangeFeed, type Change, type ChangeFeed } from './changes.ts';
 
 const CHANNEL = 'field_repair';
 const RECONNECT_MS = 500;
+/** After each batch. A round trip for every change would cost a busy process a tenth of its time. */
+const GATHER_MS = 5;
 const CHECK_MS = 15_000;
 
 /**
@@ -56,14 +58,15 @@ export async function postgresChangeFeed(
 
   async function send(client: pg.Client): Promise<void> {
     try {
+      await endOfTurn();
       do {
-        await endOfTurn();
         const payloads = waiting;
         waiting = [];
         await client.query('select pg_notify($1, p) from unnest($2::text[]) p', [
           CHANNEL,
           payloads,
         ]);
+        await sleep(GATHER_MS);
       } while (waiting.length > 0);
     } catch {
       waiting = [];

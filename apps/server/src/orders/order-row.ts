@@ -9,7 +9,7 @@ import {
 } from '@field-repair/core';
 import { isOpen } from '@field-repair/core/console';
 import type { Insertable } from 'kysely';
-import { jsonOrNull, type Tables } from '../db/tables.ts';
+import { jsonOrNull, type OrderKeys, type Tables } from '../db/tables.ts';
 import type { StoredOrder } from './queries.ts';
 
 export type OrderRow = Insertable<Tables['work_order']>;
@@ -31,7 +31,7 @@ export function gramsOf(folded: string): string[] {
   return [...new Set(Array.from(folded.matchAll(GRAM), ([, gram = '']) => gram))];
 }
 
-export function searchRowOf({ id, search_text }: OrderRow): Insertable<Tables['order_search']> {
+export function searchRowOf({ id, search_text }: Pick<OrderRow, 'id' | 'search_text'>): Insertable<Tables['order_search']> {
   return { order_id: id, grams: gramsOf(search_text).join(' ') };
 }
 
@@ -41,10 +41,11 @@ function asciiJson(value: object): string {
   return JSON.stringify(value).replace(/[\x80-\uffff]/g, escape);
 }
 
-export function rowOf({ order, marks }: StoredOrder, timezone: string): OrderRow {
+/** The columns that are not an order's field as it stands, except for the document. */
+function derived(order: Order, timezone: string): Omit<OrderKeys, 'document'> & Pick<OrderRow, 'open_note'> {
   const dateOf = (at: string | null): string | null => at && localDate(Date.parse(at), timezone);
   const { accepted_at, settled_at } = order;
-  const keys = {
+  return {
     open_note: jsonOrNull(order.open_note),
     is_open: isOpen(order),
     is_outstanding: isOutstanding(order),
@@ -54,9 +55,23 @@ export function rowOf({ order, marks }: StoredOrder, timezone: string): OrderRow
     work_ms: accepted_at && settled_at ? Date.parse(settled_at) - Date.parse(accepted_at) : null,
     search_text: searchText(order),
     customer_key: customerKey(order),
-    document: asciiJson(order),
   };
-  return Object.assign({}, order, marks, keys);
+}
+
+export function rowOf({ order, marks }: StoredOrder, timezone: string): OrderRow {
+  return { document: asciiJson(order), ...order, ...marks, ...derived(order, timezone) };
+}
+
+/** The columns in which the two orders' rows differ. Whole rows take longer to build than to write. */
+export function rowChanges(before: StoredOrder, after: StoredOrder, timezone: string): Partial<OrderRow> {
+  return {
+    document: asciiJson(after.order),
+    ...differences(before.order, after.order),
+    // An object here, and text among the derived columns.
+    open_note: undefined,
+    ...differences(before.marks, after.marks),
+    ...differences(derived(before.order, timezone), derived(after.order, timezone)),
+  };
 }
 
 /** The fields of `after` that differ from `before`. */

@@ -3,7 +3,7 @@ import type { CompanyScope, Context } from '../context.ts';
 import type { Tx } from '../db/database.ts';
 import { PIPELINED, prepared, preparedInsert } from '../db/prepared.ts';
 import type { OrderMarks } from '../db/tables.ts';
-import { differences, rowOf, searchRowOf, type OrderRow } from './order-row.ts';
+import { rowChanges, searchRowOf, type OrderRow } from './order-row.ts';
 import type { StoredOrder } from './queries.ts';
 
 export interface OrderChange {
@@ -72,10 +72,11 @@ export async function saveChange(
 ): Promise<Order> {
   const stamp = { version: before.order.version + 1, updated_at: toIso(clock.now()) };
   const order = { ...before.order, ...change.changes, ...stamp };
-  const row = rowOf({ order, marks: { ...before.marks, ...change.marks } }, timezone);
-  const changed = differences(rowOf(before, timezone), row);
-  await updateOrder(tx.db, { id: order.id, ...changed });
-  if (changed.search_text) await insertSearchRow(tx.db, searchRowOf(row));
+  const marks = { ...before.marks, ...change.marks };
+  const changed = { id: order.id, ...rowChanges(before, { order, marks }, timezone) };
+  await updateOrder(tx.db, changed);
+  const { id, search_text } = changed;
+  if (search_text) await insertSearchRow(tx.db, searchRowOf({ id, search_text }));
   await recordEvent(tx, before.order, order, change);
   return order;
 }

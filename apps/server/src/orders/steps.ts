@@ -66,7 +66,7 @@ export function takeStep(
     const locked = await lockAtVersion(tx, scope, orderId, expected_version);
     if (locked instanceof Refusal) return locked;
     const now = toIso(context.clock.now());
-    const change = changeFor(locked, { ...transition, id, occurred_at: occurred_at ?? now }, now);
+    const change = changeFor(locked, { id, occurred_at: occurred_at ?? now, ...transition }, now);
     if (change instanceof Refusal) return change;
     if (transition.type === 'collect') {
       await addCollection(tx, orderId, transition.payload, change.at, scope.technician_id);
