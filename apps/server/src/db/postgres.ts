@@ -4,7 +4,7 @@ import pg from 'pg';
 import { Outage } from '../refusal.ts';
 import type { Db, Engine } from './database.ts';
 import { postgresChangeFeed } from './postgres-changes.ts';
-import { pipelining, type Send } from './postgres-pipeline.ts';
+import { pipelining } from './postgres-pipeline.ts';
 import { postgresPingWriter } from './postgres-pings.ts';
 import type { Schema } from './tables.ts';
 
@@ -25,9 +25,13 @@ const LIMITED_SESSION = `${SESSION}; set statement_timeout = ${STATEMENT_MS};
 /** Connection, sign-in, deadlock, resources, lock time-out, shutdown, I/O, and a read-only standby. */
 const OUTAGE = /^(?:08|28|3D|40|53|55P03|57|58|25006|25P03)/;
 
-function asOutage(error: unknown): never {
+function faultOrOutage(error: unknown): Error {
   const isOurs = error instanceof pg.DatabaseError && !OUTAGE.test(error.code ?? '');
-  throw isOurs ? error : new Outage('The database', error);
+  return isOurs ? error : new Outage('The database', error);
+}
+
+function asOutage(error: unknown): never {
+  throw faultOrOutage(error);
 }
 
 /** "2027-03-01 15:59:59.5+00", as every session here prints it, without passing through Date. */
@@ -51,10 +55,11 @@ function createPool(config: pg.PoolConfig): pg.Pool {
 
 /** Kysely's view of the pool: statements are prepared, and outages are told from faults. */
 function preparing(pool: pg.Pool, session: string): () => Promise<PostgresPoolClient> {
-  const names = new Map<string, string>();
+  const names = new Map(['begin', 'commit'].map((text) => [text, text]));
   const clients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
 
   function nameOf(text: string, values: unknown[]): string | undefined {
+    if (names.has(text)) return names.get(text);
     // Lists of every length would use up the names.
     const isWorthIt = values.length > 0 && !/ in \(\$\d+, |\), \(\$/.test(text);
     if (isWorthIt && names.size < PREPARED_STATEMENTS) names.set(text, `s${names.size}`);
@@ -65,19 +70,11 @@ function preparing(pool: pg.Pool, session: string): () => Promise<PostgresPoolCl
     const client = await pool.connect().catch(asOutage);
     const known = clients.get(client);
     if (known) return known;
-    const send: Send = (text, values) =>
-      new Promise<pg.QueryResult>((resolve, reject) => {
-        // Given as an object, the query would be cloned through its property descriptors.
-        const query = new pg.Query(text, values, (error, result) =>
-          error ? reject(error) : resolve(result),
-        );
-        client.query(Object.assign(query, { name: names.get(text) ?? nameOf(text, values) }));
-      }).catch(asOutage);
-    await send(session, []).catch((error: unknown) => {
+    const query = pipelining(client, nameOf, faultOrOutage);
+    await query(session, []).catch((error: unknown) => {
       client.release(true);
       throw error;
     });
-    const query = pipelining(client, send);
     const adapted = { query, release: (discard?: boolean) => client.release(discard) };
     clients.set(client, adapted as unknown as PostgresPoolClient);
     return adapted as unknown as PostgresPoolClient;

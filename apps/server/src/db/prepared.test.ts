@@ -40,6 +40,19 @@ describe('pipelined writes', () => {
     expect(await stored(after)).toHaveLength(1);
   });
 
+  it('do not spoil a statement that is first prepared behind a failing one', async () => {
+    const { transact } = world.server.context.database;
+    const row = newRow();
+    await transact(({ db }) => insert(db, row));
+    const attempt = (added) =>
+      transact(async ({ db }) => {
+        await insert(db, added);
+        return db.selectFrom('lockout').select('failures').where('failures', '>', 9).execute();
+      });
+    expect(await attempt(row)).toMatchObject({ problem: { code: 'already_exists' } });
+    expect(await attempt(newRow(10))).toEqual([{ failures: 10 }]);
+  });
+
   it('are undone by a refusal', async () => {
     const row = newRow();
     await world.server.context.database.transact(async ({ db }) => {

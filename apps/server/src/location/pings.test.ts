@@ -181,7 +181,9 @@ describe('pings that arrive together', () => {
       for (const [n, phone] of phones.entries()) {
         const kept = batches[n]
           .filter(({ recorded_at }) => recorded_at >= firm.at(-15_000))
-          .filter((a, place, all) => all.findIndex((b) => b.recorded_at === a.recorded_at) === place)
+          .filter(
+            (a, place, all) => all.findIndex((b) => b.recorded_at === a.recorded_at) === place,
+          )
           .sort((a, b) => a.recorded_at.localeCompare(b.recorded_at));
         expect(replies[n].accepted).toBe(kept.length);
         expect(await trail(phone)).toEqual(kept.map((one) => ({ ...one, received_at: firm.at() })));

@@ -31,7 +31,10 @@ export function gramsOf(folded: string): string[] {
   return [...new Set(Array.from(folded.matchAll(GRAM), ([, gram = '']) => gram))];
 }
 
-export function searchRowOf({ id, search_text }: Pick<OrderRow, 'id' | 'search_text'>): Insertable<Tables['order_search']> {
+export function searchRowOf({
+  id,
+  search_text,
+}: Pick<OrderRow, 'id' | 'search_text'>): Insertable<Tables['order_search']> {
   return { order_id: id, grams: gramsOf(search_text).join(' ') };
 }
 
@@ -42,7 +45,10 @@ function asciiJson(value: object): string {
 }
 
 /** The columns that are not an order's field as it stands, except for the document. */
-function derived(order: Order, timezone: string): Omit<OrderKeys, 'document'> & Pick<OrderRow, 'open_note'> {
+function derived(
+  order: Order,
+  timezone: string,
+): Omit<OrderKeys, 'document'> & Pick<OrderRow, 'open_note'> {
   const dateOf = (at: string | null): string | null => at && localDate(Date.parse(at), timezone);
   const { accepted_at, settled_at } = order;
   return {
@@ -63,7 +69,11 @@ export function rowOf({ order, marks }: StoredOrder, timezone: string): OrderRow
 }
 
 /** The columns in which the two orders' rows differ. Whole rows take longer to build than to write. */
-export function rowChanges(before: StoredOrder, after: StoredOrder, timezone: string): Partial<OrderRow> {
+export function rowChanges(
+  before: StoredOrder,
+  after: StoredOrder,
+  timezone: string,
+): Partial<OrderRow> {
   return {
     document: asciiJson(after.order),
     ...differences(before.order, after.order),
