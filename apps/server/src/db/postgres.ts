@@ -30,6 +30,10 @@ function faultOrOutage(error: unknown): Error {
   return isOurs ? error : new Outage('The database', error);
 }
 
+function isDuplicate(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505';
+}
+
 function asOutage(error: unknown): never {
   throw faultOrOutage(error);
 }
@@ -117,12 +121,12 @@ export async function openPostgres(connectionString: string): Promise<Engine> {
     // Plain `for update` would also block every insert that refers to the row.
     rowLock: sql`for no key update`,
     lockSchema: (tx) => sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx),
-    isDuplicate: (error) => error instanceof pg.DatabaseError && error.code === '23505',
+    isDuplicate,
     // A limit beside the condition would tempt the planner to scan the table.
     ordersWithGrams: (grams, limit) => sql`with found as materialized (
       select order_id from order_search where string_to_array(grams, ' ') @> ${grams}::text[]
     ) select order_id from found limit ${limit}`,
-    storePings: postgresPingWriter(db),
+    storePings: postgresPingWriter(db, isDuplicate),
     pingWriters: 3,
     changes,
     async close() {

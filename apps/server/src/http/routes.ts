@@ -37,7 +37,7 @@ interface Route<Caller, Params, Query, Body, Reply> {
   produces?: string;
   /** Takes an Idempotency-Key. */
   action?: true;
-  options?: Pick<RouteOptions, 'bodyLimit' | 'wsHandler'>;
+  options?: Pick<RouteOptions, 'bodyLimit' | 'compress' | 'wsHandler'>;
   handle: (call: Call<Caller, Params, Query, Body>) => Promise<NoInfer<Reply> | Content | Refusal>;
 }
 

@@ -21,8 +21,7 @@ export interface Intake {
 }
 
 /** Those that need no database to be judged. Duty and duplicates are checked inside the commit. */
-function usablePings(sent: unknown[], now: number): Ping[] {
-  const latest = toIso(now + limits.pingAheadMs);
+function usablePings(sent: unknown[], latest: string): Ping[] {
   const pings: Ping[] = [];
   for (const candidate of sent) {
     const ping = compiledPingSchema.safeParse(candidate).data;
@@ -39,6 +38,8 @@ export function createIntake(context: Context): Intake {
   const commit = createGroupCommit(context);
   const moved = new Map<string, Set<string>>();
   let cancelTimer: Cancel | undefined;
+  // A dozen requests can share a millisecond, and printing it is 3% of each.
+  let horizon = { now: NaN, latest: '' };
 
   function announceMoves(): void {
     cancelTimer = undefined;
@@ -54,7 +55,9 @@ export function createIntake(context: Context): Intake {
 
   return {
     async take({ company_id, technician_id }, sent) {
-      const pings = usablePings(sent, clock.now());
+      const now = clock.now();
+      if (now !== horizon.now) horizon = { now, latest: toIso(now + limits.pingAheadMs) };
+      const pings = usablePings(sent, horizon.latest);
       const { accepted, on_duty, orders_stamp } = await commit({ technician_id, pings });
       if (accepted > 0) {
         moved.set(company_id, (moved.get(company_id) ?? new Set<string>()).add(technician_id));

@@ -37,6 +37,7 @@ export function locationRoutes(api: Api, context: Context): void {
     summary: 'Upload positions; safe to repeat',
     body: pingsBodySchema,
     reply: pingsReplySchema,
+    options: { compress: false },
     handle: ({ caller, body }) => intake.take(caller, body.pings),
   });
 
