@@ -3,6 +3,7 @@ import { consoleLimits, type CompanyPatch } from '@field-repair/core/console';
 import * as z from 'zod';
 import type { CompanyScope, Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
+import { onlyRow, prepared } from '../db/prepared.ts';
 import { columnsOf } from '../db/tables.ts';
 import { addKey } from './console-keys.ts';
 
@@ -57,12 +58,12 @@ export function listCompanies(db: Db): Promise<Company[]> {
   return db.selectFrom('company').select(companyColumns).orderBy('created_at').execute();
 }
 
-export function loadCompany(db: Db, { company_id }: { company_id: string }): Promise<Company> {
-  return db
-    .selectFrom('company')
-    .select(companyColumns)
-    .where('id', '=', company_id)
-    .executeTakeFirstOrThrow();
+const selectCompany = prepared((db, { company_id }: { company_id: string }) =>
+  db.selectFrom('company').select(companyColumns).where('id', '=', company_id),
+);
+
+export function loadCompany(db: Db, scope: { company_id: string }): Promise<Company> {
+  return selectCompany(db, scope).then(onlyRow);
 }
 
 export async function patchCompany(

@@ -2,6 +2,7 @@ import { priceItemSchema, type PriceItem, type PriceList } from '@field-repair/c
 import { consoleLimits, type NewPriceItem, type PriceItemPatch } from '@field-repair/core/console';
 import type { CompanyScope, Context, TechnicianScope } from '../context.ts';
 import type { Db, Tx } from '../db/database.ts';
+import { prepared } from '../db/prepared.ts';
 import { columnsOf } from '../db/tables.ts';
 import { notFound, Refusal } from '../refusal.ts';
 
@@ -10,24 +11,26 @@ const RECENT_LINES = 20;
 
 const itemColumns = columnsOf(priceItemSchema);
 
-export function listPriceItems(db: Db, { company_id }: CompanyScope): Promise<PriceItem[]> {
-  return db
+export const listPriceItems = prepared<CompanyScope, PriceItem>((db, { company_id }) =>
+  db
     .selectFrom('price_item')
     .select(itemColumns)
     .where('company_id', '=', company_id)
-    .orderBy('position')
-    .execute();
-}
+    .orderBy('position'),
+);
+
+const latestBills = prepared((db, { technician_id }: TechnicianScope) =>
+  db
+    .selectFrom('settlement')
+    .select('items')
+    .where('technician_id', '=', technician_id)
+    .orderBy('created_at', 'desc')
+    .limit(RECENT_SETTLEMENTS),
+);
 
 /** Most used first, each at the price it last had. */
 export async function recentLines(db: Db, scope: TechnicianScope): Promise<PriceList['recent']> {
-  const bills = await db
-    .selectFrom('settlement')
-    .select('items')
-    .where('technician_id', '=', scope.technician_id)
-    .orderBy('created_at', 'desc')
-    .limit(RECENT_SETTLEMENTS)
-    .execute();
+  const bills = await latestBills(db, scope);
   const lines = new Map<string, { unit_price_cents: number; uses: number }>();
   for (const { desc, unit_price_cents } of bills.flatMap((bill) => bill.items)) {
     const line = lines.get(desc) ?? { unit_price_cents, uses: 0 };

@@ -55,6 +55,12 @@ export function prepared<Values extends object, Row>(
   };
 }
 
+/** For a row that the schema's foreign keys say is there. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (!row) throw new Error('A row that must exist is missing');
+  return row;
+}
+
 /** A pipelined insert of one row. */
 export function preparedInsert<Name extends keyof Tables>(
   table: Name,

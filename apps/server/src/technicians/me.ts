@@ -1,29 +1,38 @@
 import { dayBounds, localDate, toIso, type Me } from '@field-repair/core';
 import { loadCompany } from '../company/company.ts';
 import type { Context, TechnicianScope } from '../context.ts';
+import { onlyRow, prepared } from '../db/prepared.ts';
 import { servicesOf } from '../settings.ts';
 import { techniciansOf } from './queries.ts';
 
-export async function loadMe(
-  { database, clock, settings }: Context,
-  scope: Omit<TechnicianScope, 'timezone'>,
-): Promise<Me> {
+type Own = Omit<TechnicianScope, 'timezone'>;
+
+const selectTechnician = prepared((db, own: Own) =>
+  techniciansOf(db, own).where('id', '=', own.technician_id),
+);
+
+const dutySince = prepared(
+  (db, { technician_id, from }: Record<'technician_id' | 'from', string>) =>
+    db
+      .selectFrom('duty_change')
+      .select(['on_duty', 'at', 'source'])
+      .where('technician_id', '=', technician_id)
+      .where('at', '>=', from)
+      .orderBy('at')
+      .orderBy('id'),
+);
+
+export async function loadMe({ database, clock, settings }: Context, scope: Own): Promise<Me> {
   const { db, store } = database;
   const company = await loadCompany(db, scope);
   const today = dayBounds(localDate(clock.now(), company.timezone), company.timezone);
   return {
-    technician: await techniciansOf(db, scope)
-      .where('id', '=', scope.technician_id)
-      .executeTakeFirstOrThrow(),
+    technician: onlyRow(await selectTechnician(db, scope)),
     company,
-    duty_today: await db
-      .selectFrom('duty_change')
-      .select(['on_duty', 'at', 'source'])
-      .where('technician_id', '=', scope.technician_id)
-      .where('at', '>=', toIso(today.from))
-      .orderBy('at')
-      .orderBy('id')
-      .execute(),
+    duty_today: await dutySince(db, {
+      technician_id: scope.technician_id,
+      from: toIso(today.from),
+    }),
     services: servicesOf(settings),
     store_epoch: store.store_epoch,
   };
