@@ -1,6 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
+import { foundFirm } from '../testing/firm.ts';
+import { startTestServer } from '../testing/test-server.ts';
+import { virtualClock } from '../testing/virtual-clock.ts';
 import { createPace, SHARE_MS } from './pace.ts';
 
 it('runs work at once while the turn has time left', () => {
@@ -36,4 +39,18 @@ it('runs all work once and in order, and starts none after a turn’s share is s
     expect(latestStart).toBeLessThan(SHARE_MS);
   });
   await fc.assert(property, { seed: 1, numRuns: 50 });
+});
+
+it('lets dispatch pass a crowd of phones, all of which are then served', async () => {
+  const { now, after } = virtualClock();
+  let spent = 0;
+  const server = await startTestServer({ clock: { now: () => now() + spent++, after } });
+  onTestFinished(server.close);
+  const firm = await foundFirm(server);
+  let served = 0;
+  const crowd = Array.from({ length: 200 }, () => firm.wang.ok('GET /me').then(() => served++));
+  await firm.order();
+  expect(served).toBeLessThan(50);
+  await Promise.all(crowd);
+  expect(served).toBe(200);
 });

@@ -174,6 +174,19 @@ describe('a socket', () => {
     expect((await firm.desk.call('GET /board')).code).toBe('unauthorized');
   });
 
+  it('is let go when its line is cut with no goodbye', async () => {
+    const { app } = world.server;
+    const url = await app.listen({ host: '127.0.0.1', port: 0 });
+    const socket = new WebSocket(`${url.replace('http', 'ws')}/api/v1/live`);
+    await once(socket, 'open');
+    socket.send(JSON.stringify({ type: 'auth', token: wang.tokens.access_token }));
+    await once(socket, 'message');
+    expect(app.websocketServer.clients.size).toBe(1);
+    socket.terminate();
+    await vi.waitFor(() => expect(app.websocketServer.clients.size).toBe(0), 10_000);
+    await world.server.restart();
+  });
+
   it('works over a real WebSocket, and closes when the server does', async () => {
     const url = await world.server.app.listen({ host: '127.0.0.1', port: 0 });
     for (const [path, token] of [

@@ -77,6 +77,7 @@ export function createLive(context: Context, access: Access, pace: Pace): Live {
       hasAsked = true;
       cancelDeadline();
       await new Promise<void>(pace);
+      if (!closers.has(close)) return;
       const caller = await access[audience](token);
       if (caller instanceof Refusal) return close(CLOSE_UNAUTHORIZED);
       if (!closers.has(close)) return;

@@ -48,7 +48,7 @@ function asciiJson(value: object): string {
 function derived(
   order: Order,
   timezone: string,
-): Omit<OrderKeys, 'document'> & Pick<OrderRow, 'open_note'> {
+): Omit<OrderKeys, 'document'> & { open_note: string | null } {
   const dateOf = (at: string | null): string | null => at && localDate(Date.parse(at), timezone);
   const { accepted_at, settled_at } = order;
   return {
