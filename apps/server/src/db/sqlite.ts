@@ -78,7 +78,7 @@ export function sqliteEngine(file: Sqlite.Database): Engine {
   file.pragma('foreign_keys = ON');
   // Each batch of pings touches one index page for each technician, again and again. A longer log
   // copies such a page into the database once, but every request waits while it is copied.
-  file.pragma('wal_autocheckpoint = 4000');
+  file.pragma('wal_autocheckpoint = 8000');
 
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
