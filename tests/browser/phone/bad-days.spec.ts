@@ -272,59 +272,57 @@ test('18. notes typed in pinyin are saved whole, and saving never ends a composi
   expect((await stored(scene, order, 'settled')).settlement?.notes).toBe('已更换电容');
 });
 
+async function expectBillSent({ app, firm }, order) {
+  await app.tap('button', 'Send to dispatch');
+  await app.sees('Dispatch has your bill and photos, and will decide.');
+  await app.seesNo('Open bill');
+  const { settlements } = await firm.console('GET', '/unapplied-settlements');
+  const bills = settlements.filter(({ order_id }) => order_id === order.id);
+  expect(bills).toMatchObject([{ total_cents: 12_000, photos: [{ position: 1 }] }]);
+}
+
+/** Begins a bill, and has dispatch cancel or reassign its order. */
+async function strandBill(scene, change: string, { closed = false } = {}) {
+  const { app, firm } = scene;
+  const order = await openSettlement(scene);
+  await fillBill(app);
+  if (closed) await app.tap('button', 'Back');
+  const body = change === 'assign' ? { technician_id: (await firm.hire()).id } : {};
+  await firm.console('POST', `/orders/${order.id}/${change}`, body);
+  if (closed && change === 'assign') {
+    await app.tap('button', 'Back to orders');
+    await app.tap('button', 'Sync: 1 needs attention');
+  }
+  return order;
+}
+
 for (const change of ['cancel', 'assign']) {
   test(`a bill still being written when dispatch does "${change}" reaches dispatch`, async ({
     scene,
-    app,
-    firm,
   }) => {
-    const order = await openSettlement(scene);
-    await fillBill(app);
-    const body = change === 'assign' ? { technician_id: (await firm.hire()).id } : {};
-    await firm.console('POST', `/orders/${order.id}/${change}`, body);
-    await app.tap('button', 'Send to dispatch');
-    await app.sees('Dispatch has your bill and photos, and will decide.');
-    const { settlements } = await firm.console('GET', '/unapplied-settlements');
-    const bills = settlements.filter(({ order_id }) => order_id === order.id);
-    expect(bills).toMatchObject([{ total_cents: 12_000, photos: [{ position: 1 }] }]);
+    await expectBillSent(scene, await strandBill(scene, change));
   });
-}
 
-for (const [change, ending] of [
-  ['cancel', 'sent'],
-  ['assign', 'sent'],
-  ['assign', 'deleted'],
-]) {
-  test(`a bill begun and closed before dispatch does "${change}" can be ${ending}`, async ({
+  test(`a bill begun and closed before dispatch does "${change}" is offered again`, async ({
     scene,
     app,
-    firm,
   }) => {
-    const order = await openSettlement(scene);
-    await fillBill(app);
-    await app.tap('button', 'Back');
-    const body = change === 'assign' ? { technician_id: (await firm.hire()).id } : {};
-    await firm.console('POST', `/orders/${order.id}/${change}`, body);
-    if (change === 'assign') {
-      await app.tap('button', 'Back to orders');
-      await app.tap('button', 'Sync: 1 needs attention');
-    }
+    const order = await strandBill(scene, change, { closed: true });
     await app.sees('You had begun a bill. If the customer paid, send it to dispatch.');
-
-    if (ending === 'deleted') {
-      await app.tap('button', 'Delete bill');
-      await app.sees(/^Its items and photos will be erased/);
-      await app.tap('button', 'Delete bill');
-      await app.sees('Everything is sent');
-      expect(await app.storedText()).not.toContain('"lines"');
-      return;
-    }
     await app.tap('button', 'Open bill');
-    await app.tap('button', 'Send to dispatch');
-    await app.sees('Dispatch has your bill and photos, and will decide.');
-    await app.seesNo('Open bill');
-    const { settlements } = await firm.console('GET', '/unapplied-settlements');
-    const bills = settlements.filter(({ order_id }) => order_id === order.id);
-    expect(bills).toMatchObject([{ total_cents: 12_000, photos: [{ position: 1 }] }]);
+    await expectBillSent(scene, order);
   });
 }
+
+test('a begun bill whose order was taken away is deleted after a question', async ({
+  scene,
+  app,
+}) => {
+  await strandBill(scene, 'assign', { closed: true });
+  await app.tap('button', 'Delete bill');
+  await app.sees(/^Its items and photos will be erased/);
+  expect(await app.storedText()).toContain('"lines"');
+  await app.tap('button', 'Delete bill');
+  await app.sees('Everything is sent');
+  expect(await app.storedText()).not.toContain('"lines"');
+});

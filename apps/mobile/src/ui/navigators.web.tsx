@@ -4,8 +4,8 @@ import type { StackedProps, TabbedProps } from './navigator-props.ts';
 import './navigators.css';
 
 /*
- * The router's own web navigators wrap each screen for headers and animations that this app does not
- * use, and take a covered screen's size away, so that a list there loses its place.
+ * The router's own web navigators wrap each screen for headers and animations that this app does
+ * not use, and take a covered screen's size away, so that a list there loses its place.
  */
 
 /** One that starts out covered is drawn in the background, before anyone asks for it. */
