@@ -153,6 +153,10 @@ test('a long list keeps its place while an order is open', async ({
   await signIn(app, technician);
   await app.sees(orders[0].number);
   await page.mouse.move(200, 500);
+  // A list gets its first rows a few at a time, and only then its whole length.
+  const lengthOf = (element) => element.closest('[tabindex="0"]').scrollHeight;
+  const first = app.control('button', new RegExp(orders[0].number));
+  await expect.poll(() => first.evaluate(lengthOf)).toBeGreaterThan(1800);
   await page.mouse.wheel(0, 900);
   const row = app.control('button', new RegExp(orders[7].number));
   await expect(row).toBeInViewport({ ratio: 1 });

@@ -52,11 +52,13 @@ export function RisingBox({ style, ...rest }: BoxProps): ReactElement {
   return <Box {...rest} style={[styles.rising, style]} />;
 }
 
-const styles = StyleSheet.create({
+// React Native's types do not know the browser's properties.
+const browserStyles: Record<'target' | 'rising', object> = {
   target: { '--pressed': String(PRESSED_OPACITY) },
   rising: {
     animationKeyframes: { from: { transform: `translateY(${motion.riseFrom}px)` } },
     animationDuration: `${motion.riseMs}ms`,
     animationTimingFunction: 'ease-out',
   },
-});
+};
+const styles = StyleSheet.create(browserStyles);
